@@ -1,0 +1,82 @@
+/** Each code has a message for users under `errors` in the locale files. */
+export const ErrorCode = {
+	// Any request
+	INVALID_PAYLOAD: "INVALID_PAYLOAD",
+	UNAUTHENTICATED: "UNAUTHENTICATED",
+	PERMISSION_DENIED: "PERMISSION_DENIED",
+	NOT_FOUND: "NOT_FOUND",
+
+	// Accounts
+	SIGN_IN_REFUSED: "SIGN_IN_REFUSED",
+	PROVIDER_UNAVAILABLE: "PROVIDER_UNAVAILABLE",
+	UNDERAGE: "UNDERAGE",
+	ACCOUNT_SUSPENDED: "ACCOUNT_SUSPENDED",
+	WITHDRAWAL_DURING_VISIT: "WITHDRAWAL_DURING_VISIT",
+	WITHDRAWAL_WITH_PENDING_ORDER: "WITHDRAWAL_WITH_PENDING_ORDER",
+	WITHDRAWAL_PAST_CANCELLATION_DEADLINE:
+		"WITHDRAWAL_PAST_CANCELLATION_DEADLINE",
+
+	// Reservations
+	CARD_REQUIRED: "CARD_REQUIRED",
+	REQUESTS_PAUSED: "REQUESTS_PAUSED",
+	SLOT_UNAVAILABLE: "SLOT_UNAVAILABLE",
+	SLOT_FULL: "SLOT_FULL",
+	SLOT_NOT_FULL: "SLOT_NOT_FULL",
+	RESERVATION_OVERLAP: "RESERVATION_OVERLAP",
+	RESERVATION_LIMIT_REACHED: "RESERVATION_LIMIT_REACHED",
+	SEAT_ALERT_LIMIT_REACHED: "SEAT_ALERT_LIMIT_REACHED",
+	ILLEGAL_TRANSITION: "ILLEGAL_TRANSITION",
+	REQUEST_EXPIRED: "REQUEST_EXPIRED",
+	FREE_CANCELLATION_ENDED: "FREE_CANCELLATION_ENDED",
+	FREE_CANCELLATION_OPEN: "FREE_CANCELLATION_OPEN",
+	CHECK_IN_TOO_EARLY: "CHECK_IN_TOO_EARLY",
+	CHECK_IN_TOO_LATE: "CHECK_IN_TOO_LATE",
+	CHECK_IN_TOO_FAR: "CHECK_IN_TOO_FAR",
+	CHECK_IN_WEAK_SIGNAL: "CHECK_IN_WEAK_SIGNAL",
+
+	// Cards and orders
+	CARD_INVALID: "CARD_INVALID",
+	CARD_DECLINED: "CARD_DECLINED",
+	CARD_LIMIT_REACHED: "CARD_LIMIT_REACHED",
+	LAST_CARD_IN_USE: "LAST_CARD_IN_USE",
+	GATEWAY_UNAVAILABLE: "GATEWAY_UNAVAILABLE",
+	TABLE_SESSION_CLOSED: "TABLE_SESSION_CLOSED",
+	MENU_ITEM_UNAVAILABLE: "MENU_ITEM_UNAVAILABLE",
+	PRICE_CHANGED: "PRICE_CHANGED",
+	POINTS_CHANGED: "POINTS_CHANGED",
+	ORDER_NOT_PAID: "ORDER_NOT_PAID",
+
+	// Reviews
+	REVIEW_EXISTS: "REVIEW_EXISTS",
+
+	// Bars and the back office
+	CLOSED_DATE_LIMIT_REACHED: "CLOSED_DATE_LIMIT_REACHED",
+	MEMBER_NOT_FOUND: "MEMBER_NOT_FOUND",
+	ROLE_CONFLICT: "ROLE_CONFLICT",
+	PHOTO_INVALID: "PHOTO_INVALID",
+	PHOTO_LIMIT_REACHED: "PHOTO_LIMIT_REACHED",
+};
+
+/**
+ * A refusal by a business rule. `message` is for developers; `details` holds
+ * the JSON values that the user's message interpolates.
+ */
+export class DomainError extends Error {
+	constructor(code, message, details = {}) {
+		super(message);
+		this.name = "DomainError";
+		this.details = { code, ...details };
+	}
+}
+
+/** Returns the ErrorCode of a DomainError, also after it crossed a callable. */
+export const getErrorCode = (error) => error?.details?.code ?? null;
+
+/** Throws `code` when `count` leaves no room for one more item under `limit`. */
+export const assertBelowLimit = (code, count, limit) => {
+	if (count >= limit) {
+		throw new DomainError(code, `count=${count} has reached limit=${limit}`, {
+			limit,
+		});
+	}
+};
