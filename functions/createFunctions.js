@@ -1,0 +1,43 @@
+import { mapValues } from "es-toolkit";
+import * as accountFunctions from "./accountFunctions.js";
+import * as barSettingsFunctions from "./barSettingsFunctions.js";
+import * as cardFunctions from "./cardFunctions.js";
+import * as catalogFunctions from "./catalogFunctions.js";
+import * as chargeFunctions from "./chargeFunctions.js";
+import * as clockFunctions from "./clockFunctions.js";
+import * as notificationFunctions from "./notificationFunctions.js";
+import * as penaltyFunctions from "./penaltyFunctions.js";
+import * as reservationFunctions from "./reservationFunctions.js";
+import * as reservationRequestFunctions from "./reservationRequestFunctions.js";
+import * as reviewFunctions from "./reviewFunctions.js";
+import * as seatAlertFunctions from "./seatAlertFunctions.js";
+import * as seatBlockFunctions from "./seatBlockFunctions.js";
+import * as sweepFunctions from "./sweepFunctions.js";
+import * as tableSessionFunctions from "./tableSessionFunctions.js";
+import * as withdrawalFunctions from "./withdrawalFunctions.js";
+
+const FUNCTION_FACTORIES = {
+	...accountFunctions,
+	...barSettingsFunctions,
+	...cardFunctions,
+	...catalogFunctions,
+	...chargeFunctions,
+	...clockFunctions,
+	...notificationFunctions,
+	...penaltyFunctions,
+	...reservationFunctions,
+	...reservationRequestFunctions,
+	...reviewFunctions,
+	...seatAlertFunctions,
+	...seatBlockFunctions,
+	...sweepFunctions,
+	...tableSessionFunctions,
+	...withdrawalFunctions,
+};
+
+/**
+ * Builds every Cloud Function around `services`: firestore, adminAuth, clock,
+ * paymentGateway, pushSender, kakaoClient, appleClient and getIdentityHashKey.
+ */
+export const createFunctions = (services) =>
+	mapValues(FUNCTION_FACTORIES, (createFunction) => createFunction(services));

@@ -1,0 +1,105 @@
+import { NotificationType, OrderStatus, PointReason } from "../domain/enums.js";
+import { ErrorCode } from "../domain/errors.js";
+import { getReconciliationDeadline } from "../domain/orders.js";
+import { toRecord } from "../domain/records.js";
+import { recordRefund, recordSale } from "./dailySales.js";
+import { addBarNotification, addUserNotification } from "./notifications.js";
+import { addPointEntry } from "./pointEntries.js";
+
+// A callable and a sweep can settle one order at the same moment. Each
+// settlement applies only if the status is still the one that its caller read,
+// and resolves to the order as it then stands.
+const settleOrder = ({ firestore }, order, { changes, addSideEffects }) =>
+	firestore.runTransaction(async (transaction) => {
+		const orderRef = firestore.doc(`orders/${order.id}`);
+		const currentOrder = toRecord(await transaction.get(orderRef));
+		if (currentOrder.status !== order.status) return currentOrder;
+
+		transaction.update(orderRef, changes);
+		addSideEffects(transaction);
+		return { ...currentOrder, ...changes };
+	});
+
+export const addOrderPointEntry = (
+	context,
+	transaction,
+	order,
+	{ reason, delta },
+) =>
+	addPointEntry(context, transaction, {
+		userId: order.userId,
+		refId: order.id,
+		barName: order.barName,
+		reason,
+		delta,
+	});
+
+export const settleAsPaid = (context, order, paymentRef) =>
+	settleOrder(context, order, {
+		changes: {
+			status: OrderStatus.PAID,
+			paymentRef,
+			paidAt: context.now,
+			reconcileAt: null,
+		},
+		addSideEffects: (transaction) => {
+			addOrderPointEntry(context, transaction, order, {
+				reason: PointReason.PAYMENT,
+				delta: order.pointsEarned,
+			});
+			recordSale(context, transaction, order);
+			addBarNotification(context, transaction, {
+				barId: order.barId,
+				type: NotificationType.ORDER_PAID,
+				params: { seatLabel: order.seatLabel, totalKrw: order.totalKrw },
+			});
+		},
+	});
+
+const settleAsFailed = (context, order, changes) =>
+	settleOrder(context, order, {
+		changes: { status: OrderStatus.FAILED, ...changes },
+		addSideEffects: (transaction) =>
+			addOrderPointEntry(context, transaction, order, {
+				reason: PointReason.REFUND,
+				delta: order.pointsUsed,
+			}),
+	});
+
+export const settleAsDeclined = (context, order) =>
+	settleAsFailed(context, order, {
+		failureCode: ErrorCode.CARD_DECLINED,
+		reconcileAt: null,
+	});
+
+/** The gateway may yet capture the charge, so the order keeps its `reconcileAt`. */
+export const settleAsTimedOut = (context, order) =>
+	settleAsFailed(context, order, {
+		failureCode: ErrorCode.GATEWAY_UNAVAILABLE,
+		reconcileUntil: getReconciliationDeadline(context.now),
+	});
+
+export const settleAsRefunded = (context, order) =>
+	settleOrder(context, order, {
+		changes: {
+			status: OrderStatus.REFUNDED,
+			refundedAt: context.now,
+			reconcileAt: null,
+		},
+		addSideEffects: (transaction) => {
+			addOrderPointEntry(context, transaction, order, {
+				reason: PointReason.REFUND,
+				delta: order.pointsUsed - order.pointsEarned,
+			});
+			recordRefund(context, transaction, order);
+			addUserNotification(context, transaction, {
+				userId: order.userId,
+				type: NotificationType.ORDER_REFUNDED,
+				params: {
+					reservationId: order.sessionId,
+					barName: order.barName,
+					totalKrw: order.totalKrw,
+				},
+			});
+		},
+	});

@@ -1,0 +1,18 @@
+import { encodeStations, STATIONS_DOCUMENT_ID } from "../domain/catalog.js";
+
+/** Replaces the `stations` collection and the catalog's copy of it. */
+export const replaceStations = async (firestore, stations) => {
+	const stationIds = new Set(stations.map(({ id }) => id));
+	const batch = firestore.batch();
+
+	for (const ref of await firestore.collection("stations").listDocuments()) {
+		if (!stationIds.has(ref.id)) batch.delete(ref);
+	}
+	for (const { id, ...fields } of stations) {
+		batch.set(firestore.doc(`stations/${id}`), fields);
+	}
+	batch.set(firestore.doc(`catalog/${STATIONS_DOCUMENT_ID}`), {
+		json: encodeStations(stations),
+	});
+	await batch.commit();
+};

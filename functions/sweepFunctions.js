@@ -1,0 +1,78 @@
+import { defineSweep } from "./defineFunction.js";
+import { canCancelFreely, NO_SHOW_MINUTES } from "./domain/deadlines.js";
+import { NotificationType, ReservationStatus } from "./domain/enums.js";
+import { toRecord } from "./domain/records.js";
+import { Transition } from "./domain/reservationTransitions.js";
+import { addMinutes } from "./domain/seoulTime.js";
+import { addUserNotification } from "./repositories/notifications.js";
+import { enforceDeadline } from "./repositories/reservations.js";
+import { sweepQuery } from "./repositories/sweep.js";
+
+const enforceDeadlines = (context, { statuses, timeField, cutoff }) =>
+	sweepQuery(
+		context.firestore
+			.collection("reservations")
+			.where("status", "in", statuses)
+			.where(timeField, "<=", cutoff)
+			.orderBy(timeField),
+		({ id }) => enforceDeadline(context, id),
+	);
+
+export const expireReservationRequests = defineSweep({
+	handler: (context) =>
+		enforceDeadlines(context, {
+			statuses: Transition.EXPIRE.from,
+			timeField: "confirmDeadlineAt",
+			cutoff: context.now,
+		}),
+});
+
+export const markNoShows = defineSweep({
+	handler: (context) =>
+		enforceDeadlines(context, {
+			statuses: Transition.MARK_NO_SHOW.from,
+			timeField: "startAt",
+			cutoff: addMinutes(context.now, -NO_SHOW_MINUTES),
+		}),
+});
+
+export const closeOverdueTableSessions = defineSweep({
+	handler: (context) =>
+		enforceDeadlines(context, {
+			statuses: [ReservationStatus.CHECKED_IN, ReservationStatus.SEATED],
+			timeField: "closeDeadlineAt",
+			cutoff: context.now,
+		}),
+});
+
+const sendReminder = (context, reservationId) =>
+	context.firestore.runTransaction(async (transaction) => {
+		const reservationRef = context.firestore.doc(
+			`reservations/${reservationId}`,
+		);
+		const reservation = toRecord(await transaction.get(reservationRef));
+		if (reservation.remindAt === null) return;
+
+		transaction.update(reservationRef, { remindAt: null });
+		if (!canCancelFreely(reservation, context.now)) return;
+		addUserNotification(context, transaction, {
+			userId: reservation.userId,
+			type: NotificationType.FREE_CANCELLATION_ENDING,
+			params: {
+				reservationId,
+				barName: reservation.barName,
+				startAtMs: reservation.startAt.getTime(),
+			},
+		});
+	});
+
+export const sendCancellationReminders = defineSweep({
+	handler: (context) =>
+		sweepQuery(
+			context.firestore
+				.collection("reservations")
+				.where("remindAt", "<=", context.now)
+				.orderBy("remindAt"),
+			({ id }) => sendReminder(context, id),
+		),
+});

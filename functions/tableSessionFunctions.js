@@ -1,0 +1,75 @@
+import { object } from "yup";
+import { requireGuest, requireOwner } from "./access.js";
+import { defineCallable } from "./defineFunction.js";
+import { ServiceCallStatus } from "./domain/enums.js";
+import { assertPaidOrder } from "./domain/orders.js";
+import { Transition } from "./domain/reservationTransitions.js";
+import { idSchema } from "./domain/schemas.js";
+import {
+	createTableSessionFields,
+	seatLabelSchema,
+} from "./domain/tableSessions.js";
+import { requireRecord } from "./repositories/records.js";
+import { changeReservation } from "./repositories/reservations.js";
+
+export const openTableSession = defineCallable({
+	authorize: requireOwner,
+	schema: object({ reservationId: idSchema, seatLabel: seatLabelSchema }),
+	handler: (context) => {
+		const { firestore, user, payload, now } = context;
+		const { seatLabel } = payload;
+		return changeReservation(context, {
+			ownership: { barId: user.barId },
+			transition: Transition.SEAT,
+			prepareFields: (reservation, transaction) => {
+				transaction.create(
+					firestore.doc(`tableSessions/${reservation.id}`),
+					createTableSessionFields({
+						reservation,
+						seatLabel,
+						verifiedByStaffId: user.id,
+						now,
+					}),
+				);
+				return { seatLabel };
+			},
+		});
+	},
+});
+
+/** The guest or the bar's staff can close a table. */
+export const closeTableSession = defineCallable({
+	authorize: requireGuest,
+	schema: object({ reservationId: idSchema }),
+	handler: (context) =>
+		changeReservation(context, {
+			ownership: { userId: context.user.id, barId: context.user.barId },
+			transition: Transition.COMPLETE,
+		}),
+});
+
+export const markOrderServed = defineCallable({
+	authorize: requireOwner,
+	schema: object({ orderId: idSchema }),
+	handler: ({ firestore, user, payload, now }) =>
+		firestore.runTransaction(async (transaction) => {
+			const orderRef = firestore.doc(`orders/${payload.orderId}`);
+			const order = requireRecord(await transaction.get(orderRef), {
+				barId: user.barId,
+			});
+			assertPaidOrder(order);
+			transaction.update(orderRef, { servedAt: order.servedAt ?? now });
+		}),
+});
+
+export const resolveServiceCall = defineCallable({
+	authorize: requireOwner,
+	schema: object({ serviceCallId: idSchema }),
+	handler: async ({ firestore, user, payload }) => {
+		const serviceCallRef = firestore.doc(
+			`serviceCalls/${payload.serviceCallId}`,
+		);
+		requireRecord(await serviceCallRef.get(), { barId: user.barId });
+		await serviceCallRef.update({ status: ServiceCallStatus.DONE });
+	},
+});

@@ -1,0 +1,189 @@
+import { logger } from "firebase-functions/logger";
+import { object, string } from "yup";
+import { requireGuest } from "./access.js";
+import { defineCallable, defineSweep } from "./defineFunction.js";
+import {
+	CancelReason,
+	OrderStatus,
+	PointReason,
+	Provider,
+	ReviewStatus,
+	Role,
+	UserStatus,
+} from "./domain/enums.js";
+import { toRecord, toRecords } from "./domain/records.js";
+import { Transition } from "./domain/reservationTransitions.js";
+import { addMinutes, DAY_MINUTES } from "./domain/seoulTime.js";
+import { pickPenalty } from "./domain/suspension.js";
+import {
+	assertActiveUser,
+	findWithdrawalError,
+	PENALTY_CARRY_OVER_DAYS,
+} from "./domain/users.js";
+import {
+	deletePaymentMethod,
+	purgeRemovedTokens,
+	queryPaymentMethods,
+} from "./repositories/cards.js";
+import {
+	deleteSignIn,
+	getKakaoLinkRef,
+	getPenaltyCarryOverRef,
+} from "./repositories/identities.js";
+import { addPointEntry } from "./repositories/pointEntries.js";
+import { queryActiveReservations } from "./repositories/reservations.js";
+import { applyTransition } from "./repositories/reservationTransitions.js";
+import { sweepQuery } from "./repositories/sweep.js";
+
+const ERASED_COLLECTIONS = [
+	"wishlistEntries",
+	"pushTokens",
+	"seatAlerts",
+	"notifications",
+];
+
+const WITHDRAWN_USER_FIELDS = {
+	status: UserStatus.WITHDRAWN,
+	role: Role.GUEST,
+	barId: null,
+	displayName: null,
+	birthDate: null,
+	providerSubject: null,
+	defaultPaymentMethodId: null,
+};
+
+/** Closes the account atomically, and leaves a `withdrawals` job for the rest. */
+const closeAccount = (context) =>
+	context.firestore.runTransaction(async (transaction) => {
+		const { firestore, now } = context;
+		const userId = context.user.id;
+		const userRef = firestore.doc(`users/${userId}`);
+		const user = toRecord(await transaction.get(userRef));
+		assertActiveUser(user);
+
+		const pendingOrders = await transaction.get(
+			firestore
+				.collection("orders")
+				.where("userId", "==", userId)
+				.where("status", "==", OrderStatus.PENDING),
+		);
+		const activeReservations = toRecords(
+			await transaction.get(queryActiveReservations(firestore, userId)),
+		);
+		const cards = toRecords(
+			await transaction.get(queryPaymentMethods(firestore, userId)),
+		);
+		const error = findWithdrawalError({
+			activeReservations,
+			hasPendingOrder: !pendingOrders.empty,
+			now,
+		});
+		if (error) throw error;
+
+		for (const reservation of activeReservations) {
+			await applyTransition(context, transaction, {
+				reservation,
+				transition: Transition.CANCEL_BY_GUEST,
+				fields: { cancelReason: CancelReason.GUEST_WITHDREW },
+			});
+		}
+		for (const card of cards)
+			deletePaymentMethod(context, transaction, card.id);
+		addPointEntry(context, transaction, {
+			userId,
+			delta: -user.pointsBalance,
+			reason: PointReason.FORFEIT,
+			refId: userId,
+		});
+		if (user.noShowCount > 0) {
+			const expiresAt = addMinutes(now, PENALTY_CARRY_OVER_DAYS * DAY_MINUTES);
+			transaction.set(getPenaltyCarryOverRef(context, user), {
+				...pickPenalty(user),
+				expiresAt,
+			});
+		}
+		transaction.delete(getKakaoLinkRef(context, user));
+		transaction.update(userRef, WITHDRAWN_USER_FIELDS);
+		transaction.create(firestore.doc(`withdrawals/${userId}`), {
+			userId,
+			provider: user.provider,
+			providerSubject: user.providerSubject,
+		});
+	});
+
+const erasePersonalData = async (firestore, userId) => {
+	const updateEachDocument = async (collectionName, writeDocument) => {
+		const { docs } = await firestore
+			.collection(collectionName)
+			.where("userId", "==", userId)
+			.get();
+		await Promise.all(docs.map(writeDocument));
+	};
+
+	for (const collectionName of ERASED_COLLECTIONS) {
+		await updateEachDocument(collectionName, ({ ref }) => ref.delete());
+	}
+	await updateEachDocument("reservations", ({ ref }) =>
+		ref.update({ guestName: null }),
+	);
+	// The private review is the only link between the public one and its author.
+	await updateEachDocument("reviews", async (review) => {
+		if (review.get("status") === ReviewStatus.PUBLISHED) {
+			await firestore
+				.doc(`publicReviews/${review.get("publicReviewId")}`)
+				.update({ authorName: null });
+		}
+		await review.ref.delete();
+	});
+};
+
+// Every step can run twice; the job is deleted only after all have succeeded.
+const runWithdrawalJob = async (context, job) => {
+	const { firestore, kakaoClient } = context;
+	await deleteSignIn(context, job.userId);
+	await erasePersonalData(firestore, job.userId);
+	if (job.provider === Provider.KAKAO) {
+		const hasSignedUpAgain = (await getKakaoLinkRef(context, job).get()).exists;
+		if (!hasSignedUpAgain) await kakaoClient.unlinkUser(job.providerSubject);
+	}
+	await firestore.doc(`withdrawals/${job.userId}`).delete();
+};
+
+// Apple's code is single-use and short-lived, so a failure cannot be retried.
+const revokeAppleAuthorization = ({ appleClient, user, payload }) =>
+	appleClient
+		.revokeAuthorization(payload.appleAuthorization)
+		.catch((error) =>
+			logger.error(`Apple revocation failed for userId=${user.id}`, error),
+		);
+
+export const withdrawAccount = defineCallable({
+	authorize: requireGuest,
+	schema: object({
+		appleAuthorization: object({
+			code: string().required().max(1024),
+			platform: string().required().oneOf(["android", "ios"]),
+		})
+			.nullable()
+			.default(null),
+	}),
+	handler: async (context) => {
+		const { firestore, user, payload } = context;
+		await closeAccount(context);
+		await Promise.all([
+			payload.appleAuthorization && revokeAppleAuthorization(context),
+			purgeRemovedTokens(context, user.id),
+			sweepQuery(
+				firestore.collection("withdrawals").where("userId", "==", user.id),
+				(job) => runWithdrawalJob(context, job),
+			),
+		]);
+	},
+});
+
+export const retryWithdrawals = defineSweep({
+	handler: (context) =>
+		sweepQuery(context.firestore.collection("withdrawals"), (job) =>
+			runWithdrawalJob(context, job),
+		),
+});
