@@ -1,0 +1,24 @@
+import { setUpTests } from "react-native-reanimated";
+import XMLHttpRequest from "xhr2";
+
+// Firestore's React Native build talks to the emulator through XMLHttpRequest.
+globalThis.XMLHttpRequest = XMLHttpRequest;
+
+jest.mock("react-native-worklets", () =>
+	jest.requireActual("react-native-worklets/src/mock"),
+);
+jest.mock("@react-native-async-storage/async-storage", () =>
+	jest.requireActual(
+		"@react-native-async-storage/async-storage/jest/async-storage-mock",
+	),
+);
+jest.mock(
+	"react-native-safe-area-context",
+	() => jest.requireActual("react-native-safe-area-context/jest/mock").default,
+);
+jest.mock("expo-crypto", () => ({
+	...jest.requireActual("expo-crypto"),
+	randomUUID: jest.requireActual("node:crypto").randomUUID,
+}));
+
+setUpTests();
