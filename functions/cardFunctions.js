@@ -147,13 +147,11 @@ export const registerCard = defineCallable({
 		} catch (error) {
 			// A withdrawal or another card won the race, so the gateway must drop this one.
 			if (error instanceof DomainError) {
-				await firestore
-					.collection("gatewayTokens")
-					.add({
-						userId: user.id,
-						gatewayToken: tokenizedCard.gatewayToken,
-						isRemoved: true,
-					});
+				await firestore.collection("gatewayTokens").add({
+					userId: user.id,
+					gatewayToken: tokenizedCard.gatewayToken,
+					isRemoved: true,
+				});
 			}
 			throw error;
 		}

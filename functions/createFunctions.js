@@ -7,6 +7,7 @@ import * as chargeFunctions from "./chargeFunctions.js";
 import * as clockFunctions from "./clockFunctions.js";
 import * as notificationFunctions from "./notificationFunctions.js";
 import * as penaltyFunctions from "./penaltyFunctions.js";
+import * as photoFunctions from "./photoFunctions.js";
 import * as reservationFunctions from "./reservationFunctions.js";
 import * as reservationRequestFunctions from "./reservationRequestFunctions.js";
 import * as reviewFunctions from "./reviewFunctions.js";
@@ -25,6 +26,7 @@ const FUNCTION_FACTORIES = {
 	...clockFunctions,
 	...notificationFunctions,
 	...penaltyFunctions,
+	...photoFunctions,
 	...reservationFunctions,
 	...reservationRequestFunctions,
 	...reviewFunctions,
