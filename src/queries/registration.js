@@ -1,0 +1,4 @@
+import { useCallable } from "./writes";
+
+export const useRegisterAccount = () =>
+	useCallable("registerAccount", { meta: { handlesOwnErrors: true } });
