@@ -1,0 +1,19 @@
+import InterfaceProvider from "./src/components/common/InterfaceProvider";
+import { AccountProvider } from "./src/context/AccountContext";
+import { ServicesProvider } from "./src/context/ServicesContext";
+import RootNavigator from "./src/navigation/RootNavigator";
+import QueryProvider from "./src/queries/QueryProvider";
+
+const App = ({ services }) => (
+	<ServicesProvider services={services}>
+		<QueryProvider>
+			<AccountProvider>
+				<InterfaceProvider>
+					<RootNavigator />
+				</InterfaceProvider>
+			</AccountProvider>
+		</QueryProvider>
+	</ServicesProvider>
+);
+
+export default App;

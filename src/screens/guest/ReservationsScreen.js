@@ -1,0 +1,10 @@
+import { useTranslation } from "react-i18next";
+import Screen from "../../components/common/Screen";
+import TabHeader from "../../components/common/TabHeader";
+
+const ReservationsScreen = () => {
+	const { t } = useTranslation();
+	return <Screen header={<TabHeader title={t("guestTabs.reservations")} />} />;
+};
+
+export default ReservationsScreen;
