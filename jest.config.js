@@ -25,10 +25,10 @@ const createNodeProject = (displayName, testMatch, options) => ({
 	...options,
 });
 
-const createPhoneProject = (displayName, preset, testMatch) => ({
+const createPhoneProject = (displayName, preset, options) => ({
 	...omit(preset, ["watchPlugins"]),
 	displayName,
-	testMatch,
+	...options,
 	transform: {
 		...preset.transform,
 		"\\.mjs$": preset.transform["\\.[jt]sx?$"],
@@ -36,17 +36,21 @@ const createPhoneProject = (displayName, preset, testMatch) => ({
 	transformIgnorePatterns: [
 		`/node_modules/(?!${ES_MODULE_PACKAGES}|${REACT_NATIVE_PACKAGES})`,
 		"/node_modules/(react-native-worklets/plugin|@react-native/babel-preset)/",
+		"acceptanceEnvironment",
 	],
 	modulePathIgnorePatterns: ["<rootDir>/.local"],
 	setupFiles: [
-		"<rootDir>/test/support/phoneEnvironment.js",
+		"<rootDir>/test/support/phoneVariables.js",
 		...preset.setupFiles,
 		"react-native-gesture-handler/jestSetup.js",
 	],
 	setupFilesAfterEnv: ["<rootDir>/test/support/phoneMocks.js"],
 });
 
-const ACCEPTANCE_TESTS = ["<rootDir>/test/acceptance/**/*.test.js"];
+const ACCEPTANCE_OPTIONS = {
+	testMatch: ["<rootDir>/test/acceptance/**/*.test.js"],
+	testEnvironment: "<rootDir>/test/support/acceptanceEnvironment.cjs",
+};
 
 export default {
 	testTimeout: 120_000,
@@ -54,13 +58,13 @@ export default {
 		createNodeProject("unit", [
 			"<rootDir>/{functions,web-app,scripts,data,dev,bench}/**/__tests__/*.test.js",
 		]),
-		createPhoneProject("components", iosPreset, [
-			"<rootDir>/src/**/__tests__/*.test.js",
-		]),
+		createPhoneProject("components", iosPreset, {
+			testMatch: ["<rootDir>/src/**/__tests__/*.test.js"],
+		}),
 		createNodeProject("rules", ["<rootDir>/test/rules/**/*.test.js"]),
 		createNodeProject("functions", ["<rootDir>/test/functions/**/*.test.js"]),
-		createPhoneProject("ios", iosPreset, ACCEPTANCE_TESTS),
-		createPhoneProject("android", androidPreset, ACCEPTANCE_TESTS),
+		createPhoneProject("ios", iosPreset, ACCEPTANCE_OPTIONS),
+		createPhoneProject("android", androidPreset, ACCEPTANCE_OPTIONS),
 		createNodeProject("browser", ["<rootDir>/test/browser/**/*.test.js"]),
 	],
 };

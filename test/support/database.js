@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { omit } from "es-toolkit";
+import stations from "../../data/stations.json" with { type: "json" };
 import {
 	buildBar,
 	buildGatewayToken,
@@ -10,6 +11,11 @@ import {
 	buildTableSession,
 	buildUser,
 } from "../../dev/seed/builders.js";
+import { seedBarPhotos } from "../../dev/seed/photos.js";
+import {
+	encodeStations,
+	STATIONS_DOCUMENT_ID,
+} from "../../functions/domain/catalog.js";
 import {
 	ACTIVE_RESERVATION_STATUSES,
 	ReservationStatus,
@@ -43,8 +49,10 @@ export const createDatabase = ({ firestore }) => {
 		return guest;
 	};
 
-	const seedBar = async (fields) => {
-		const bar = await seedRecord("bars", buildBar(fields));
+	const seedBar = async ({ photoCount = 0, ...fields } = {}) => {
+		const bar = buildBar(fields);
+		bar.photos.push(...(await seedBarPhotos(firestore, bar, photoCount)));
+		await seedRecord("bars", bar);
 		await updateCatalog(firestore, [bar.id]);
 		return bar;
 	};
@@ -82,6 +90,11 @@ export const createDatabase = ({ firestore }) => {
 		seedTableSession,
 		seedOwner: (bar, fields) =>
 			seedUser({ role: Role.OWNER, barId: bar.id, ...fields }),
+		seedStations: () =>
+			seedRecord("catalog", {
+				id: STATIONS_DOCUMENT_ID,
+				json: encodeStations(stations),
+			}),
 		seedOperator: () => seedUser({ role: Role.OPERATOR }),
 		seedMenuItem: (bar, fields) =>
 			seedRecord("menuItems", buildMenuItem(bar, fields)),

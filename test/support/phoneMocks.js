@@ -2,7 +2,12 @@ import { setUpTests } from "react-native-reanimated";
 import XMLHttpRequest from "xhr2";
 
 // Firestore's React Native build talks to the emulator through XMLHttpRequest.
-globalThis.XMLHttpRequest = XMLHttpRequest;
+// It sends an empty body with each GET, which xhr2 would warn about.
+globalThis.XMLHttpRequest = class extends XMLHttpRequest {
+	send(body) {
+		super.send(body || undefined);
+	}
+};
 
 jest.mock("react-native-worklets", () =>
 	jest.requireActual("react-native-worklets/src/mock"),
@@ -15,6 +20,9 @@ jest.mock("@react-native-async-storage/async-storage", () =>
 jest.mock(
 	"react-native-safe-area-context",
 	() => jest.requireActual("react-native-safe-area-context/jest/mock").default,
+);
+jest.mock("react-native-keyboard-controller", () =>
+	jest.requireActual("react-native-keyboard-controller/jest"),
 );
 jest.mock("expo-crypto", () => ({
 	...jest.requireActual("expo-crypto"),

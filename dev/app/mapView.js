@@ -1,0 +1,1 @@
+export { View as MapView } from "react-native";

@@ -1,0 +1,27 @@
+import { httpsCallable } from "firebase/functions";
+
+/** A PushService that replays what the fake push sender recorded for `token`. */
+export const createFakePushService = ({ functions, token }) => {
+	const handlers = new Set();
+	let launchMessage = null;
+
+	return {
+		register: async () => ({ platform: "android", token }),
+		onTokenChange: () => () => {},
+		onMessage: (handler) => {
+			handlers.add(handler);
+			if (launchMessage) handler(launchMessage);
+			launchMessage = null;
+			return () => handlers.delete(handler);
+		},
+
+		/** Resolves to the recorded `{ title, body, payload, isSilent }` messages. */
+		listMessages: async () =>
+			(await httpsCallable(functions, "devListPushMessages")({ token })).data,
+		/** With no handler yet, the tap is what launches the app. */
+		tapMessage: ({ payload }) => {
+			if (handlers.size === 0) launchMessage = payload;
+			for (const handler of handlers) handler(payload);
+		},
+	};
+};
