@@ -1,7 +1,7 @@
 import { number, object } from "yup";
 import { requireGuest } from "./access.js";
 import { defineCallable } from "./defineFunction.js";
-import { BarStatus, Mood } from "./domain/enums.js";
+import { BarStatus, Mood, NotificationType } from "./domain/enums.js";
 import { toRecord, toRecords } from "./domain/records.js";
 import {
 	assertRequestAllowed,
@@ -10,6 +10,10 @@ import {
 import { getOverdueTransition } from "./domain/reservationTransitions.js";
 import { createEnumSchema, epochMsSchema, idSchema } from "./domain/schemas.js";
 import { listHeldSlots, PARTY_SIZES } from "./domain/seats.js";
+import {
+	addBarNotification,
+	toReservationParams,
+} from "./repositories/notifications.js";
 import {
 	requireUnchanged,
 	retryOnConflict,
@@ -80,7 +84,13 @@ const commitRequest = async (context) => {
 		slots: listHeldSlots(startAt),
 		delta: partySize,
 	});
-	batch.create(reservationSnapshot.ref, createReservationFields(request));
+	const fields = createReservationFields(request);
+	batch.create(reservationSnapshot.ref, fields);
+	addBarNotification(context, batch, {
+		barId,
+		type: NotificationType.RESERVATION_REQUESTED,
+		params: toReservationParams({ id: reservationId, ...fields }),
+	});
 	await batch.commit();
 };
 

@@ -4,7 +4,10 @@ import { NotificationType, ReservationStatus } from "./domain/enums.js";
 import { toRecord } from "./domain/records.js";
 import { Transition } from "./domain/reservationTransitions.js";
 import { addMinutes } from "./domain/seoulTime.js";
-import { addUserNotification } from "./repositories/notifications.js";
+import {
+	addUserNotification,
+	toReservationParams,
+} from "./repositories/notifications.js";
 import { enforceDeadline } from "./repositories/reservations.js";
 import { sweepQuery } from "./repositories/sweep.js";
 
@@ -58,11 +61,7 @@ const sendReminder = (context, reservationId) =>
 		addUserNotification(context, transaction, {
 			userId: reservation.userId,
 			type: NotificationType.FREE_CANCELLATION_ENDING,
-			params: {
-				reservationId,
-				barName: reservation.barName,
-				startAtMs: reservation.startAt.getTime(),
-			},
+			params: toReservationParams(reservation),
 		});
 	});
 

@@ -25,3 +25,11 @@ export const addBarNotification = (
 		params,
 		createdAt: now,
 	});
+
+/** Returns the `params` of every notification about `reservation`. */
+export const toReservationParams = ({ id, barName, startAt, partySize }) => ({
+	reservationId: id,
+	barName,
+	startAtMs: startAt.getTime(),
+	partySize,
+});

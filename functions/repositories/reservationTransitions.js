@@ -10,7 +10,11 @@ import {
 import { listHeldSlots } from "../domain/seats.js";
 import { addNoShow, getSuspensionStep } from "../domain/suspension.js";
 import { incrementDailyNoShows } from "./dailySales.js";
-import { addBarNotification, addUserNotification } from "./notifications.js";
+import {
+	addBarNotification,
+	addUserNotification,
+	toReservationParams,
+} from "./notifications.js";
 import { incrementSeats } from "./seatDays.js";
 
 const applyNoShowPenalty = async (context, transaction, reservation) => {
@@ -38,13 +42,8 @@ const addTransitionNotification = (
 	reservation,
 	{ guestNotification, barNotification },
 ) => {
-	const { id, userId, barId, barName, startAt, partySize } = reservation;
-	const params = {
-		reservationId: id,
-		barName,
-		startAtMs: startAt.getTime(),
-		partySize,
-	};
+	const { userId, barId } = reservation;
+	const params = toReservationParams(reservation);
 	if (guestNotification)
 		addUserNotification(context, transaction, {
 			userId,
