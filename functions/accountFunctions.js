@@ -1,6 +1,6 @@
-import { randomInt, randomUUID } from "node:crypto";
+import { randomInt } from "node:crypto";
 import { boolean, object, string } from "yup";
-import { allowAnyone, requireGuest, requireSignIn } from "./access.js";
+import { requireGuest, requireSignIn } from "./access.js";
 import { defineCallable } from "./defineFunction.js";
 import { isAdult, parseBirthDate } from "./domain/age.js";
 import { Language, Provider, Role } from "./domain/enums.js";
@@ -14,11 +14,14 @@ import {
 	displayNameSchema,
 } from "./domain/users.js";
 import {
+	assertRegistrableIdentity,
 	deleteSignIn,
 	getKakaoLinkRef,
 	getPenaltyCarryOverRef,
 	isUserNotFoundError,
 } from "./repositories/identities.js";
+
+export * from "./signInFunctions.js";
 
 // No 0, O, 1, I or L: the code is read out to support.
 const MEMBER_CODE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ";
@@ -50,33 +53,6 @@ const getIdentity = ({ kakaoUserId, firebase }) => {
 		providerSubject: firebase.identities[firebase.sign_in_provider][0],
 	};
 };
-
-export const exchangeKakaoToken = defineCallable({
-	authorize: allowAnyone,
-	schema: object({
-		accessToken: string()
-			.required()
-			.matches(/^[\w.~+/=-]{1,1024}$/),
-	}),
-	handler: async (context) => {
-		const { firestore, adminAuth, kakaoClient, payload } = context;
-		const { kakaoUserId, nickname } = await kakaoClient.verifyAccessToken(
-			payload.accessToken,
-		);
-		const linkRef = getKakaoLinkRef(context, getIdentity({ kakaoUserId }));
-
-		const userId = await firestore.runTransaction(async (transaction) => {
-			const linkedUserId =
-				(await transaction.get(linkRef)).get("userId") ?? randomUUID();
-			transaction.set(linkRef, { userId: linkedUserId });
-			return linkedUserId;
-		});
-		return {
-			customToken: await adminAuth.createCustomToken(userId, { kakaoUserId }),
-			nickname,
-		};
-	},
-});
 
 const requireAdultBirthDate = async (context, identity) => {
 	const { auth, payload, now } = context;
@@ -133,6 +109,7 @@ export const registerAccount = defineCallable({
 		}
 
 		const identity = getIdentity(auth.token);
+		await assertRegistrableIdentity(context, identity, auth.uid);
 		const birthDate = await requireAdultBirthDate(context, identity);
 		await grantGuestRole(context);
 
@@ -165,19 +142,23 @@ export const registerAccount = defineCallable({
 	},
 });
 
-const updateOwnUser = async ({ firestore, user, payload }) => {
-	await firestore.doc(`users/${user.id}`).update(payload);
-};
-
 export const setDisplayName = defineCallable({
 	authorize: requireGuest,
 	schema: object({ displayName: displayNameSchema }),
-	handler: updateOwnUser,
+	handler: ({ firestore, user, payload }) =>
+		firestore.runTransaction(async (transaction) => {
+			const userRef = firestore.doc(`users/${user.id}`);
+			// A withdrawal since `authorize` has erased the name, which must stay erased.
+			assertActiveUser(toRecord(await transaction.get(userRef)));
+			transaction.update(userRef, payload);
+		}),
 });
 
 /** Sets the language of the user's pushes. */
 export const setLanguage = defineCallable({
 	authorize: requireGuest,
 	schema: object({ language: createEnumSchema(Language) }),
-	handler: updateOwnUser,
+	handler: async ({ firestore, user, payload }) => {
+		await firestore.doc(`users/${user.id}`).update(payload);
+	},
 });

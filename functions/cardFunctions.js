@@ -7,12 +7,17 @@ import { listInvalidCardFields, parseCard } from "./domain/cards.js";
 import { assertBelowLimit, DomainError, ErrorCode } from "./domain/errors.js";
 import { MAX_CARD_COUNT } from "./domain/limits.js";
 import { toRecord, toRecords } from "./domain/records.js";
+import { getOverdueTransition } from "./domain/reservationTransitions.js";
 import { idSchema } from "./domain/schemas.js";
 import { assertActiveUser } from "./domain/users.js";
 import {
+	createPaymentMethod,
 	deletePaymentMethod,
+	discardGatewayToken,
 	purgeRemovedTokens,
 	queryPaymentMethods,
+	readPaymentMethods,
+	writeDefaultCard,
 } from "./repositories/cards.js";
 import { requireRecord } from "./repositories/records.js";
 import { queryActiveReservations } from "./repositories/reservations.js";
@@ -20,10 +25,8 @@ import { queryActiveReservations } from "./repositories/reservations.js";
 const schema = object({ paymentMethodId: idSchema });
 const cardFieldSchema = string().required().max(32);
 
-const readOtherCards = async ({ firestore, user, payload }, transaction) =>
-	toRecords(
-		await transaction.get(queryPaymentMethods(firestore, user.id)),
-	).filter(({ id }) => id !== payload.paymentMethodId);
+const assertRoomForCard = (cardCount) =>
+	assertBelowLimit(ErrorCode.CARD_LIMIT_REACHED, cardCount, MAX_CARD_COUNT);
 
 const readOwnCard = async ({ firestore, user, payload }, transaction) =>
 	requireRecord(
@@ -33,21 +36,21 @@ const readOwnCard = async ({ firestore, user, payload }, transaction) =>
 		{ userId: user.id },
 	);
 
-/** Makes `defaultId`, which may be null, the only default among `cards`. */
-const writeDefaultCard = (
-	{ firestore, user },
-	transaction,
-	cards,
-	defaultId,
-) => {
-	for (const { id } of cards) {
-		transaction.update(firestore.doc(`paymentMethods/${id}`), {
-			isDefault: id === defaultId,
-		});
+const isRepeatedRegistration = async ({ firestore, user, payload }) => {
+	const { paymentMethodId } = payload;
+	const snapshot = await firestore
+		.doc(`gatewayTokens/${paymentMethodId}`)
+		.get();
+	if (!snapshot.exists) return false;
+
+	// For this id the gateway would return the token that it is about to remove.
+	if (requireRecord(snapshot, { userId: user.id }).isRemoved) {
+		throw new DomainError(
+			ErrorCode.GATEWAY_UNAVAILABLE,
+			`the gateway has not confirmed the removal of paymentMethodId=${paymentMethodId}`,
+		);
 	}
-	transaction.update(firestore.doc(`users/${user.id}`), {
-		defaultPaymentMethodId: defaultId,
-	});
+	return true;
 };
 
 const tokenizeCard = async ({ paymentGateway, user, payload }) => {
@@ -72,44 +75,25 @@ const tokenizeCard = async ({ paymentGateway, user, payload }) => {
 		);
 	}
 	return {
+		id: paymentMethodId,
 		gatewayToken: result.gatewayToken,
 		brand: result.brand,
 		last4: card.number.slice(-4),
 	};
 };
 
-const saveCard = (context, { gatewayToken, brand, last4 }) =>
+const saveCard = (context, card) =>
 	context.firestore.runTransaction(async (transaction) => {
-		const { firestore, user, payload, now } = context;
-		const { paymentMethodId } = payload;
-		assertActiveUser(
-			toRecord(await transaction.get(firestore.doc(`users/${user.id}`))),
-		);
-		const cards = toRecords(
-			await transaction.get(queryPaymentMethods(firestore, user.id)),
-		);
-		if (cards.some(({ id }) => id === paymentMethodId)) return;
-		assertBelowLimit(
-			ErrorCode.CARD_LIMIT_REACHED,
-			cards.length,
-			MAX_CARD_COUNT,
-		);
+		const userRef = context.firestore.doc(`users/${context.user.id}`);
+		assertActiveUser(toRecord(await transaction.get(userRef)));
+		const savedCards = await readPaymentMethods(context, transaction);
+		if (savedCards.some(({ id }) => id === card.id)) return;
 
-		const isDefault = cards.length === 0;
-		transaction.create(firestore.doc(`paymentMethods/${paymentMethodId}`), {
-			userId: user.id,
-			brand,
-			last4,
-			isDefault,
-			createdAt: now,
+		assertRoomForCard(savedCards.length);
+		createPaymentMethod(context, transaction, {
+			...card,
+			isDefault: savedCards.length === 0,
 		});
-		transaction.create(firestore.doc(`gatewayTokens/${paymentMethodId}`), {
-			userId: user.id,
-			gatewayToken,
-			isRemoved: false,
-		});
-		if (isDefault)
-			writeDefaultCard(context, transaction, cards, paymentMethodId);
 	});
 
 export const registerCard = defineCallable({
@@ -128,31 +112,17 @@ export const registerCard = defineCallable({
 				`invalid card fields: ${invalidFields.join(", ")}`,
 			);
 		}
-		const existingSnapshot = await firestore
-			.doc(`paymentMethods/${payload.paymentMethodId}`)
-			.get();
-		if (existingSnapshot.exists) {
-			requireRecord(existingSnapshot, { userId: user.id });
-			return;
-		}
-		const { size: cardCount } = await queryPaymentMethods(
-			firestore,
-			user.id,
-		).get();
-		assertBelowLimit(ErrorCode.CARD_LIMIT_REACHED, cardCount, MAX_CARD_COUNT);
+		if (await isRepeatedRegistration(context)) return;
+		const savedCards = await queryPaymentMethods(firestore, user.id).get();
+		assertRoomForCard(savedCards.size);
 
-		const tokenizedCard = await tokenizeCard(context);
+		const card = await tokenizeCard(context);
 		try {
-			await saveCard(context, tokenizedCard);
+			await saveCard(context, card);
 		} catch (error) {
 			// A withdrawal or another card won the race, so the gateway must drop this one.
-			if (error instanceof DomainError) {
-				await firestore.collection("gatewayTokens").add({
-					userId: user.id,
-					gatewayToken: tokenizedCard.gatewayToken,
-					isRemoved: true,
-				});
-			}
+			if (error instanceof DomainError)
+				await discardGatewayToken(context, card);
 			throw error;
 		}
 	},
@@ -164,10 +134,25 @@ export const setDefaultCard = defineCallable({
 	handler: (context) =>
 		context.firestore.runTransaction(async (transaction) => {
 			const card = await readOwnCard(context, transaction);
-			const otherCards = await readOtherCards(context, transaction);
-			writeDefaultCard(context, transaction, [card, ...otherCards], card.id);
+			const cards = await readPaymentMethods(context, transaction);
+			writeDefaultCard(context, transaction, { cards, defaultId: card.id });
 		}),
 });
+
+const assertNoActiveReservation = async (
+	{ firestore, user, now },
+	transaction,
+) => {
+	const reservation = toRecords(
+		await transaction.get(queryActiveReservations(firestore, user.id)),
+	).find((record) => !getOverdueTransition(record, now));
+	if (reservation) {
+		throw new DomainError(
+			ErrorCode.LAST_CARD_IN_USE,
+			`reservationId=${reservation.id} needs the last card of userId=${user.id}`,
+		);
+	}
+};
 
 export const removeCard = defineCallable({
 	authorize: requireGuest,
@@ -178,28 +163,21 @@ export const removeCard = defineCallable({
 			// Locking the user document keeps a reservation request from committing meanwhile.
 			await transaction.get(firestore.doc(`users/${user.id}`));
 			const card = await readOwnCard(context, transaction);
-			const otherCards = await readOtherCards(context, transaction);
-			const activeReservations = await transaction.get(
-				queryActiveReservations(firestore, user.id),
-			);
-			if (otherCards.length === 0 && !activeReservations.empty) {
-				throw new DomainError(
-					ErrorCode.LAST_CARD_IN_USE,
-					`paymentMethodId=${card.id} is the last card and activeReservationCount=${activeReservations.size}`,
-				);
-			}
+			const otherCards = (
+				await readPaymentMethods(context, transaction)
+			).filter(({ id }) => id !== card.id);
+			if (otherCards.length === 0)
+				await assertNoActiveReservation(context, transaction);
 
 			deletePaymentMethod(context, transaction, card.id);
 			if (card.isDefault) {
 				const newestCard = maxBy(otherCards, ({ createdAt }) =>
 					createdAt.getTime(),
 				);
-				writeDefaultCard(
-					context,
-					transaction,
-					otherCards,
-					newestCard?.id ?? null,
-				);
+				writeDefaultCard(context, transaction, {
+					cards: otherCards,
+					defaultId: newestCard?.id ?? null,
+				});
 			}
 		});
 		await purgeRemovedTokens(context, user.id);

@@ -7,7 +7,6 @@ import {
 	OrderStatus,
 	PointReason,
 	Provider,
-	ReviewStatus,
 	Role,
 	UserStatus,
 } from "./domain/enums.js";
@@ -23,24 +22,21 @@ import {
 import {
 	deletePaymentMethod,
 	purgeRemovedTokens,
-	queryPaymentMethods,
+	readPaymentMethods,
 } from "./repositories/cards.js";
 import {
 	deleteSignIn,
 	getKakaoLinkRef,
 	getPenaltyCarryOverRef,
 } from "./repositories/identities.js";
+import { erasePersonalData } from "./repositories/personalData.js";
 import { addPointEntry } from "./repositories/pointEntries.js";
-import { queryActiveReservations } from "./repositories/reservations.js";
+import {
+	enforceDeadline,
+	queryActiveReservations,
+} from "./repositories/reservations.js";
 import { applyTransition } from "./repositories/reservationTransitions.js";
 import { sweepQuery } from "./repositories/sweep.js";
-
-const ERASED_COLLECTIONS = [
-	"wishlistEntries",
-	"pushTokens",
-	"seatAlerts",
-	"notifications",
-];
 
 const WITHDRAWN_USER_FIELDS = {
 	status: UserStatus.WITHDRAWN,
@@ -50,6 +46,13 @@ const WITHDRAWN_USER_FIELDS = {
 	birthDate: null,
 	providerSubject: null,
 	defaultPaymentMethodId: null,
+};
+
+// A no-show that no sweep has recorded yet must count before the penalty is carried over.
+const enforceOwnDeadlines = async (context) => {
+	const { firestore, user } = context;
+	const { docs } = await queryActiveReservations(firestore, user.id).get();
+	for (const { id } of docs) await enforceDeadline(context, id);
 };
 
 /** Closes the account atomically, and leaves a `withdrawals` job for the rest. */
@@ -70,9 +73,7 @@ const closeAccount = (context) =>
 		const activeReservations = toRecords(
 			await transaction.get(queryActiveReservations(firestore, userId)),
 		);
-		const cards = toRecords(
-			await transaction.get(queryPaymentMethods(firestore, userId)),
-		);
+		const cards = await readPaymentMethods(context, transaction);
 		const error = findWithdrawalError({
 			activeReservations,
 			hasPendingOrder: !pendingOrders.empty,
@@ -111,32 +112,6 @@ const closeAccount = (context) =>
 		});
 	});
 
-const erasePersonalData = async (firestore, userId) => {
-	const updateEachDocument = async (collectionName, writeDocument) => {
-		const { docs } = await firestore
-			.collection(collectionName)
-			.where("userId", "==", userId)
-			.get();
-		await Promise.all(docs.map(writeDocument));
-	};
-
-	for (const collectionName of ERASED_COLLECTIONS) {
-		await updateEachDocument(collectionName, ({ ref }) => ref.delete());
-	}
-	await updateEachDocument("reservations", ({ ref }) =>
-		ref.update({ guestName: null }),
-	);
-	// The private review is the only link between the public one and its author.
-	await updateEachDocument("reviews", async (review) => {
-		if (review.get("status") === ReviewStatus.PUBLISHED) {
-			await firestore
-				.doc(`publicReviews/${review.get("publicReviewId")}`)
-				.update({ authorName: null });
-		}
-		await review.ref.delete();
-	});
-};
-
 // Every step can run twice; the job is deleted only after all have succeeded.
 const runWithdrawalJob = async (context, job) => {
 	const { firestore, kakaoClient } = context;
@@ -169,6 +144,7 @@ export const withdrawAccount = defineCallable({
 	}),
 	handler: async (context) => {
 		const { firestore, user, payload } = context;
+		await enforceOwnDeadlines(context);
 		await closeAccount(context);
 		await Promise.all([
 			payload.appleAuthorization && revokeAppleAuthorization(context),

@@ -1,3 +1,4 @@
+import { toRecords } from "../domain/records.js";
 import { sweepQuery } from "./sweep.js";
 
 // A card is two documents with one id: `paymentMethods`, which its owner reads,
@@ -5,6 +6,56 @@ import { sweepQuery } from "./sweep.js";
 
 export const queryPaymentMethods = (firestore, userId) =>
 	firestore.collection("paymentMethods").where("userId", "==", userId);
+
+export const readPaymentMethods = async ({ firestore, user }, transaction) =>
+	toRecords(await transaction.get(queryPaymentMethods(firestore, user.id)));
+
+/** Makes `defaultId`, which may be null, the only default among `cards`. */
+export const writeDefaultCard = (
+	{ firestore, user },
+	transaction,
+	{ cards, defaultId },
+) => {
+	for (const { id } of cards) {
+		transaction.update(firestore.doc(`paymentMethods/${id}`), {
+			isDefault: id === defaultId,
+		});
+	}
+	transaction.update(firestore.doc(`users/${user.id}`), {
+		defaultPaymentMethodId: defaultId,
+	});
+};
+
+export const createPaymentMethod = (
+	context,
+	transaction,
+	{ id, gatewayToken, brand, last4, isDefault },
+) => {
+	const { firestore, user, now } = context;
+	transaction.create(firestore.doc(`paymentMethods/${id}`), {
+		userId: user.id,
+		brand,
+		last4,
+		isDefault,
+		createdAt: now,
+	});
+	transaction.create(firestore.doc(`gatewayTokens/${id}`), {
+		userId: user.id,
+		gatewayToken,
+		isRemoved: false,
+	});
+	if (isDefault)
+		writeDefaultCard(context, transaction, { cards: [], defaultId: id });
+};
+
+/** Marks the token of a card that was not saved for removal at the gateway. */
+export const discardGatewayToken = (
+	{ firestore, user },
+	{ id, gatewayToken },
+) =>
+	firestore
+		.doc(`gatewayTokens/${id}`)
+		.set({ userId: user.id, gatewayToken, isRemoved: true });
 
 /** The token stays, marked as removed, until the gateway confirms its removal. */
 export const deletePaymentMethod = (

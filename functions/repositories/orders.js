@@ -1,4 +1,9 @@
-import { NotificationType, OrderStatus, PointReason } from "../domain/enums.js";
+import {
+	NotificationType,
+	OrderStatus,
+	PointReason,
+	UserStatus,
+} from "../domain/enums.js";
 import { ErrorCode } from "../domain/errors.js";
 import { getReconciliationDeadline } from "../domain/orders.js";
 import { toRecord } from "../domain/records.js";
@@ -15,8 +20,8 @@ const settleOrder = ({ firestore }, order, { changes, addSideEffects }) =>
 		const currentOrder = toRecord(await transaction.get(orderRef));
 		if (currentOrder.status !== order.status) return currentOrder;
 
+		await addSideEffects(transaction);
 		transaction.update(orderRef, changes);
-		addSideEffects(transaction);
 		return { ...currentOrder, ...changes };
 	});
 
@@ -86,12 +91,18 @@ export const settleAsRefunded = (context, order) =>
 			refundedAt: context.now,
 			reconcileAt: null,
 		},
-		addSideEffects: (transaction) => {
+		addSideEffects: async (transaction) => {
+			const guestSnapshot = await transaction.get(
+				context.firestore.doc(`users/${order.userId}`),
+			);
+			recordRefund(context, transaction, order);
+			// A withdrawn guest's ledger ends with its forfeit entry.
+			if (guestSnapshot.get("status") === UserStatus.WITHDRAWN) return;
+
 			addOrderPointEntry(context, transaction, order, {
 				reason: PointReason.REFUND,
 				delta: order.pointsUsed - order.pointsEarned,
 			});
-			recordRefund(context, transaction, order);
 			addUserNotification(context, transaction, {
 				userId: order.userId,
 				type: NotificationType.ORDER_REFUNDED,
