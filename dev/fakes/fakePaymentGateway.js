@@ -45,9 +45,12 @@ export const createFakePaymentGateway = () => {
 			assertReachable("registerCard");
 			if (card.number === DECLINED_CARD_NUMBER || mode === GatewayMode.DECLINE)
 				return { isDeclined: true };
+
+			const gatewayToken = `token-${paymentMethodId}`;
+			removedTokens.delete(gatewayToken);
 			return {
 				isDeclined: false,
-				gatewayToken: `token-${paymentMethodId}`,
+				gatewayToken,
 				brand: BRAND_BY_FIRST_DIGIT[card.number[0]] ?? "BC",
 			};
 		},
