@@ -13,3 +13,15 @@ export const callEmulatedFunction = async (name, data = {}, headers = {}) => {
 		);
 	return (await response.json()).result;
 };
+
+const encodeJwtPart = (value) =>
+	Buffer.from(JSON.stringify(value)).toString("base64url");
+
+// The Functions emulator accepts an unsigned ID token.
+const createIdToken = ({ id, role, barId }) =>
+	`${encodeJwtPart({ alg: "none" })}.${encodeJwtPart({ sub: id, role, barId })}.`;
+
+export const callEmulatedFunctionAs = (user, name, data) =>
+	callEmulatedFunction(name, data, {
+		Authorization: `Bearer ${createIdToken(user)}`,
+	});

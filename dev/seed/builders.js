@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { range } from "es-toolkit";
+import { listSearchKeys } from "../../functions/domain/barSearch.js";
 import {
 	BarStatus,
 	CancelReason,
@@ -62,9 +63,10 @@ export const buildGatewayToken = ({ id, userId }) => ({
 export const buildDailyHours = (opens, closes) =>
 	range(7).map((weekday) => ({ weekday, opens, closes }));
 
-export const buildBar = (fields) => ({
+export const buildBar = ({ name = "달빛한잔", ...fields } = {}) => ({
 	id: randomUUID(),
-	name: "달빛한잔",
+	name,
+	searchKeys: listSearchKeys(name),
 	description: "",
 	foodType: FoodType.JAPANESE,
 	address: "서울 중구 을지로 100",

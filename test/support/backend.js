@@ -1,16 +1,12 @@
 import { once } from "es-toolkit";
 import { clearEmulatorData, connectAdminSdk } from "../../dev/adminSdk.js";
-import { callEmulatedFunction } from "../../dev/emulatedFunctions.js";
+import {
+	callEmulatedFunction,
+	callEmulatedFunctionAs,
+} from "../../dev/emulatedFunctions.js";
 import { GatewayMode } from "../../dev/fakes/fakePaymentGateway.js";
 import { createDatabase } from "./database.js";
 import { DEFAULT_NOW } from "./time.js";
-
-const encodeJwtPart = (value) =>
-	Buffer.from(JSON.stringify(value)).toString("base64url");
-
-// The Functions emulator accepts an unsigned ID token.
-const createIdToken = ({ id, role, barId }) =>
-	`${encodeJwtPart({ alg: "none" })}.${encodeJwtPart({ sub: id, role, barId })}.`;
 
 /**
  * The emulated project as an app meets it, triggers included. It has one clock
@@ -34,10 +30,7 @@ export const connectBackend = once(() => {
 		setServerNow,
 		setGatewayMode,
 		setPushReachable,
-		callAs: (user, name, data) =>
-			callEmulatedFunction(name, data, {
-				Authorization: `Bearer ${createIdToken(user)}`,
-			}),
+		callAs: callEmulatedFunctionAs,
 		runSweeps: () => callEmulatedFunction("devRunSweeps"),
 		/** The gateway keeps the charges of earlier tests too. */
 		findCharge: async (orderId) =>

@@ -1,5 +1,4 @@
 import { randomUUID } from "node:crypto";
-import { omit } from "es-toolkit";
 import stations from "../../data/stations.json" with { type: "json" };
 import {
 	buildBar,
@@ -12,28 +11,26 @@ import {
 	buildUser,
 } from "../../dev/seed/builders.js";
 import { seedBarPhotos } from "../../dev/seed/photos.js";
+import { addRecord, addReservation } from "../../dev/seed/seedWriter.js";
 import {
 	encodeStations,
 	STATIONS_DOCUMENT_ID,
 } from "../../functions/domain/catalog.js";
-import {
-	ACTIVE_RESERVATION_STATUSES,
-	ReservationStatus,
-	Role,
-} from "../../functions/domain/enums.js";
+import { ReservationStatus, Role } from "../../functions/domain/enums.js";
 import { toRecord, toRecords } from "../../functions/domain/records.js";
-import { listHeldSlots } from "../../functions/domain/seats.js";
 import { updateCatalog } from "../../functions/repositories/catalog.js";
-import { incrementSeats } from "../../functions/repositories/seatDays.js";
 
 /** Reads and arranges test data with the Admin SDK, past the rules and handlers. */
 export const createDatabase = ({ firestore }) => {
-	const seedRecord = async (collectionName, record) => {
-		await firestore
-			.doc(`${collectionName}/${record.id}`)
-			.set(omit(record, ["id"]));
+	const commitSeed = async (addRecords) => {
+		const batch = firestore.batch();
+		const record = addRecords({ firestore, batch });
+		await batch.commit();
 		return record;
 	};
+
+	const seedRecord = (collectionName, record) =>
+		commitSeed((seed) => addRecord(seed, collectionName, record));
 
 	/** Writes an account with no card. */
 	const seedUser = (fields) => seedRecord("users", buildUser(fields));
@@ -57,20 +54,10 @@ export const createDatabase = ({ firestore }) => {
 		return bar;
 	};
 
-	const seedReservation = async (user, bar, fields) => {
-		const reservation = buildReservation(user, bar, fields);
-		if (ACTIVE_RESERVATION_STATUSES.includes(reservation.status)) {
-			const batch = firestore.batch();
-			incrementSeats({ firestore }, batch, {
-				barId: bar.id,
-				fieldName: "heldSeats",
-				slots: listHeldSlots(reservation.startAt),
-				delta: reservation.partySize,
-			});
-			await batch.commit();
-		}
-		return seedRecord("reservations", reservation);
-	};
+	const seedReservation = (user, bar, fields) =>
+		commitSeed((seed) =>
+			addReservation(seed, buildReservation(user, bar, fields)),
+		);
 
 	/** Writes a reservation, seated unless `reservationFields` says otherwise, and its table session. */
 	const seedTableSession = async (user, bar, reservationFields) => {
