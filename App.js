@@ -4,12 +4,13 @@ import { ServicesProvider } from "./src/context/ServicesContext";
 import RootNavigator from "./src/navigation/RootNavigator";
 import QueryProvider from "./src/queries/QueryProvider";
 
-const App = ({ services }) => (
+const App = ({ services, children }) => (
 	<ServicesProvider services={services}>
 		<QueryProvider>
 			<AccountProvider>
 				<InterfaceProvider>
 					<RootNavigator />
+					{children}
 				</InterfaceProvider>
 			</AccountProvider>
 		</QueryProvider>

@@ -2,6 +2,7 @@ import { boolean, object, string } from "yup";
 import { allowAnyone } from "../../functions/access.js";
 import {
 	defineCallable,
+	defineCreateTrigger,
 	defineHttpEndpoint,
 } from "../../functions/defineFunction.js";
 import {
@@ -62,3 +63,15 @@ export const devListPushMessages = defineControl(
 	({ pushSender, payload }) =>
 		pushSender.listMessages().filter(({ token }) => token === payload.token),
 );
+
+// The rules make a client stamp a call with real time. The owner's queue measures
+// its age on the fake clock, so the stamp moves there.
+export const devShiftServiceCallTime = defineCreateTrigger({
+	collectionName: "serviceCalls",
+	handler: async ({ snapshot, now }) => {
+		const stampAgeMs =
+			snapshot.createTime.toMillis() - snapshot.get("createdAt").toMillis();
+		const isStampedByClient = Math.abs(stampAgeMs) < 5000;
+		if (isStampedByClient) await snapshot.ref.update({ createdAt: now });
+	},
+});

@@ -6,6 +6,7 @@ export const useBar = (barId) =>
 	useLiveQuery({
 		queryKey: ["bars", barId],
 		getSource: (firestore) => doc(firestore, "bars", barId),
+		isPersisted: true,
 	});
 
 const sortByMenuOrder = (menuItems) => sortBy(menuItems, ["order", "name"]);

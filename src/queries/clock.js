@@ -40,3 +40,12 @@ export const useNow = (resolutionMs = MINUTE_MS) => {
 	);
 	return useMemo(() => new Date(nowMs), [nowMs]);
 };
+
+/** Renders the caller again only at the moment that `deadline` passes. */
+export const useHasPassed = (deadline) => {
+	const offsetMs = useClockOffsetMs();
+	return useSyncExternalStore(
+		subscribeToTicks,
+		() => Date.now() + offsetMs >= deadline,
+	);
+};

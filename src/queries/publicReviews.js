@@ -2,9 +2,10 @@ import { collection, orderBy, query, where } from "firebase/firestore";
 import { usePagedLiveQuery } from "./liveQuery";
 import { useCallable } from "./writes";
 
-export const usePublicReviews = (barId) =>
+export const usePublicReviews = (barId, { enabled } = {}) =>
 	usePagedLiveQuery({
 		queryKey: ["publicReviews", barId],
+		enabled,
 		getSource: (firestore) =>
 			query(
 				collection(firestore, "publicReviews"),
