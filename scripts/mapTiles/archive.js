@@ -1,40 +1,18 @@
-import { mapValues, pickBy, range } from "es-toolkit";
+import { mapValues, pickBy } from "es-toolkit";
 import GeoJSONVT from "geojson-vt";
 import { BufferWriter, S2PMTilesWriter, TileType } from "s2-pmtiles";
 import vtPbf from "vt-pbf";
-import { MAP_BOUNDS, MIN_MAP_ZOOM } from "../../functions/domain/map/extent.js";
-
-// MapLibre magnifies these tiles at higher zooms; their grid is 0.5 m.
-const MAX_TILE_ZOOM = 14;
+import { MAP_BOUNDS } from "../../functions/domain/map/extent.js";
+import { listTileAddresses, MAX_TILE_ZOOM } from "./tileAddresses.js";
 
 // https://github.com/protomaps/PMTiles/blob/main/spec/v3/spec.md#3-header
 const HEADER_MAGIC_NUMBER = "PMTiles";
 const HEADER_BOUNDS_OFFSET = 102;
 const HEADER_COORDINATE_SCALE = 1e7;
 
-const getTileX = (lng, zoom) => Math.floor((lng / 360 + 0.5) * 2 ** zoom);
-
-const getTileY = (lat, zoom) => {
-	const mercatorY = Math.asinh(Math.tan((lat * Math.PI) / 180));
-	return Math.floor((0.5 - mercatorY / (2 * Math.PI)) * 2 ** zoom);
-};
-
-const listTileAddresses = () => {
-	const [west, south, east, north] = MAP_BOUNDS;
-	return range(MIN_MAP_ZOOM, MAX_TILE_ZOOM + 1).flatMap((zoom) =>
-		range(getTileX(west, zoom), getTileX(east, zoom) + 1).flatMap((x) =>
-			range(getTileY(north, zoom), getTileY(south, zoom) + 1).map((y) => [
-				zoom,
-				x,
-				y,
-			]),
-		),
-	);
-};
-
 /**
  * s2-pmtiles writes two bytes of the magic number and no bounds. MapLibre Native
- * rejects the former, and every renderer requests no tile outside the latter.
+ * requires all seven bytes, and no renderer requests a tile outside the bounds.
  */
 const completeHeader = (archive) => {
 	archive.write(HEADER_MAGIC_NUMBER);
