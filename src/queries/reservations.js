@@ -1,26 +1,83 @@
-import { ACTIVE_RESERVATION_STATUSES } from "@hanjari/functions/domain/enums";
+import {
+	ACTIVE_RESERVATION_STATUSES,
+	FINAL_RESERVATION_STATUSES,
+} from "@hanjari/functions/domain/enums";
 import { collection, doc, orderBy, query, where } from "firebase/firestore";
+import { queryClient } from "../config/queryClient";
 import { useUserId } from "../context/AccountContext";
-import { useLiveQuery } from "./liveQuery";
+import { useServices } from "../context/ServicesContext";
+import { useLiveQuery, usePagedLiveQuery } from "./liveQuery";
+import { callFunction, useCallable, useIdempotentMutation } from "./writes";
 
+const ACTIVE_LIST_KEY = ["reservations", "active"];
+const PAST_LIST_KEY = ["reservations", "past"];
+
+// The past list comes first, because a final status is always the newer one.
+const findListedReservation = (reservationId) =>
+	[PAST_LIST_KEY, ACTIVE_LIST_KEY]
+		.flatMap((queryKey) => queryClient.getQueriesData({ queryKey }))
+		.flatMap(([, reservations]) => reservations ?? [])
+		.find(({ id }) => id === reservationId);
+
+/** Starts from the cached lists, so a listed reservation opens at once and offline. */
 export const useReservation = (reservationId) =>
 	useLiveQuery({
 		queryKey: ["reservations", "detail", reservationId],
 		getSource: (firestore) => doc(firestore, "reservations", reservationId),
+		initialData: () => findListedReservation(reservationId),
+		// An entry kept without its listener would be older than the lists.
+		gcTime: 0,
 	});
+
+const queryOwnReservations = (firestore, { userId, statuses, direction }) =>
+	query(
+		collection(firestore, "reservations"),
+		where("userId", "==", userId),
+		where("status", "in", statuses),
+		orderBy("startAt", direction),
+	);
 
 /** The guest's own reservations that hold seats, soonest first. */
 export const useActiveReservations = () => {
 	const userId = useUserId();
 	return useLiveQuery({
-		queryKey: ["reservations", "active", userId],
+		queryKey: [...ACTIVE_LIST_KEY, userId],
 		getSource: (firestore) =>
-			query(
-				collection(firestore, "reservations"),
-				where("userId", "==", userId),
-				where("status", "in", ACTIVE_RESERVATION_STATUSES),
-				orderBy("startAt"),
-			),
+			queryOwnReservations(firestore, {
+				userId,
+				statuses: ACTIVE_RESERVATION_STATUSES,
+				direction: "asc",
+			}),
 		isPersisted: true,
 	});
 };
+
+export const usePastReservations = () => {
+	const userId = useUserId();
+	return usePagedLiveQuery({
+		queryKey: [...PAST_LIST_KEY, userId],
+		getSource: (firestore) =>
+			queryOwnReservations(firestore, {
+				userId,
+				statuses: FINAL_RESERVATION_STATUSES,
+				direction: "desc",
+			}),
+		isPersisted: true,
+	});
+};
+
+export const useRequestReservation = (options) => {
+	const { functions } = useServices();
+	return useIdempotentMutation(
+		(request, reservationId) =>
+			callFunction(functions, "requestReservation", {
+				...request,
+				reservationId,
+			}),
+		options,
+	);
+};
+
+export const useCancelReservation = () => useCallable("cancelReservation");
+
+export const useRequestCancellation = () => useCallable("requestCancellation");

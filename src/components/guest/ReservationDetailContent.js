@@ -1,0 +1,64 @@
+import { useBar } from "../../queries/bars";
+import { ReservationPhase } from "../../utils/reservationPhase";
+import Footer from "../common/Footer";
+import ScrollContent from "../common/ScrollContent";
+import CheckInNotice from "./CheckInNotice";
+import CompletedVisitDetails from "./CompletedVisitDetails";
+import ReservationActions from "./ReservationActions";
+import ReservationHero from "./ReservationHero";
+import ReservationNotice from "./ReservationNotice";
+import ReservationReminders from "./ReservationReminders";
+import ReservationTimeline from "./ReservationTimeline";
+import SuspensionNotice from "./SuspensionNotice";
+import { useCheckInFailure } from "./useCheckInFailure";
+import { useReservationPhase } from "./useReservationPhase";
+
+const ReservationDetailContent = ({ reservation }) => {
+	const { data: bar } = useBar(reservation.barId);
+	const { phase, now } = useReservationPhase(reservation);
+	const checkInFailure = useCheckInFailure({ reservation, bar, phase, now });
+
+	return (
+		<>
+			<ScrollContent>
+				<ReservationHero
+					reservation={reservation}
+					bar={bar}
+					phase={phase}
+					now={now}
+				/>
+				<ReservationNotice reservation={reservation} phase={phase} />
+				{checkInFailure && (
+					<CheckInNotice
+						failure={checkInFailure}
+						startAt={reservation.startAt}
+						now={now}
+					/>
+				)}
+				{phase === ReservationPhase.NO_SHOW && <SuspensionNotice />}
+				{phase === ReservationPhase.COMPLETED && (
+					<CompletedVisitDetails reservationId={reservation.id} />
+				)}
+				<ReservationTimeline reservation={reservation} />
+				<ReservationReminders
+					reservation={reservation}
+					phase={phase}
+					now={now}
+				/>
+			</ScrollContent>
+			{phase !== ReservationPhase.OVERDUE && (
+				<Footer>
+					<ReservationActions
+						reservation={reservation}
+						bar={bar}
+						phase={phase}
+						now={now}
+						checkInFailure={checkInFailure}
+					/>
+				</Footer>
+			)}
+		</>
+	);
+};
+
+export default ReservationDetailContent;

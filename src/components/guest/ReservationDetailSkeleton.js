@@ -1,0 +1,31 @@
+import { range } from "es-toolkit";
+import { useTranslation } from "react-i18next";
+import { RADIUS } from "../../utils/styles/theme";
+import Card from "../common/Card";
+import Row from "../common/Row";
+import ScrollContent from "../common/ScrollContent";
+import Skeleton from "../common/Skeleton";
+
+const ReservationDetailSkeleton = () => {
+	const { t } = useTranslation();
+	return (
+		<ScrollContent
+			accessible
+			role="progressbar"
+			aria-label={t("common.loading")}
+		>
+			<Skeleton height={204} borderRadius={RADIUS.md} />
+			<Skeleton height={68} borderRadius={RADIUS.md} />
+			<Card>
+				{range(5).map((index) => (
+					<Row key={index} gap="md">
+						<Skeleton width={24} height={24} borderRadius={RADIUS.full} />
+						<Skeleton width="45%" />
+					</Row>
+				))}
+			</Card>
+		</ScrollContent>
+	);
+};
+
+export default ReservationDetailSkeleton;
