@@ -1,0 +1,53 @@
+import { ErrorCode } from "@hanjari/functions/domain/errors";
+import { useTranslation } from "react-i18next";
+import EmptyState from "../../components/common/EmptyState";
+import QueryFallback from "../../components/common/QueryFallback";
+import Screen from "../../components/common/Screen";
+import ScreenHeader from "../../components/common/ScreenHeader";
+import BarDetailContent from "../../components/guest/BarDetailContent";
+import BarDetailSkeleton from "../../components/guest/BarDetailSkeleton";
+import { useBar } from "../../queries/bars";
+import { classifyError } from "../../utils/errors";
+
+const BarDetailScreen = ({ navigation, route }) => {
+	const { t } = useTranslation();
+	const { barId, startAtMs, partySize } = route.params;
+	const barQuery = useBar(barId);
+	// The rules deny a bar that is no longer published, while its cached copy stays.
+	const isUnpublished =
+		Boolean(barQuery.error) &&
+		classifyError(barQuery.error) === ErrorCode.PERMISSION_DENIED;
+
+	if (isUnpublished) {
+		return (
+			<Screen background="surface" header={<ScreenHeader />}>
+				<EmptyState
+					illustration="moon"
+					title={t("barDetail.unpublishedTitle")}
+					message={t("barDetail.unpublishedMessage")}
+					actionLabel={t("reservations.findBar")}
+					onAction={() => navigation.popTo("GuestTabs", { screen: "Home" })}
+				/>
+			</Screen>
+		);
+	}
+	if (!barQuery.data) {
+		return (
+			<Screen background="surface" header={<ScreenHeader />}>
+				<QueryFallback query={barQuery} skeleton={<BarDetailSkeleton />} />
+			</Screen>
+		);
+	}
+	return (
+		<Screen background="surface" isFullBleed>
+			<BarDetailContent
+				key={`${barId}-${startAtMs}`}
+				bar={barQuery.data}
+				startAtMs={startAtMs}
+				partySize={partySize}
+			/>
+		</Screen>
+	);
+};
+
+export default BarDetailScreen;

@@ -1,0 +1,49 @@
+import { useTranslation } from "react-i18next";
+import AppText from "../../components/common/AppText";
+import EmptyState from "../../components/common/EmptyState";
+import ListSkeleton from "../../components/common/ListSkeleton";
+import QueryList from "../../components/common/QueryList";
+import Screen from "../../components/common/Screen";
+import ScreenHeader from "../../components/common/ScreenHeader";
+import Stack from "../../components/common/Stack";
+import PushPermissionNotice from "../../components/guest/PushPermissionNotice";
+import SeatAlertCard from "../../components/guest/SeatAlertCard";
+import { useSeatAlerts } from "../../queries/seatAlerts";
+
+const SeatAlertsScreen = ({ navigation }) => {
+	const { t } = useTranslation();
+	const seatAlertsQuery = useSeatAlerts();
+
+	const listHeader = (
+		<Stack gap="md">
+			<PushPermissionNotice />
+			<AppText variant="caption" color="onSurfaceVariant">
+				{t("seatAlerts.hint")}
+			</AppText>
+		</Stack>
+	);
+
+	return (
+		<Screen header={<ScreenHeader title={t("seatAlerts.title")} />}>
+			<QueryList
+				query={seatAlertsQuery}
+				skeleton={<ListSkeleton thumbnailSize={52} />}
+				ListHeaderComponent={
+					seatAlertsQuery.data?.length > 0 ? listHeader : null
+				}
+				renderItem={({ item }) => <SeatAlertCard seatAlert={item} />}
+				emptyState={
+					<EmptyState
+						illustration="bell"
+						title={t("seatAlerts.emptyTitle")}
+						message={t("seatAlerts.emptyMessage")}
+						actionLabel={t("reservations.findBar")}
+						onAction={() => navigation.popTo("GuestTabs", { screen: "Home" })}
+					/>
+				}
+			/>
+		</Screen>
+	);
+};
+
+export default SeatAlertsScreen;
