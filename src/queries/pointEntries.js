@@ -1,0 +1,3 @@
+import { useUserHistory } from "./userRecords";
+
+export const usePointEntries = () => useUserHistory("pointEntries");
