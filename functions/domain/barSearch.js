@@ -1,25 +1,83 @@
-import { range, uniq } from "es-toolkit";
-import { normalizeText } from "./text.js";
+import { memoize, range, uniq } from "es-toolkit";
+import Fuse from "fuse.js";
+import {
+	BarSort,
+	DEFAULT_RADIUS_METERS,
+	filterBars,
+	sortBars,
+} from "./barList.js";
+import { toJamo, toSearchKey } from "./search/spelling.js";
 
-// Firestore cannot match part of a string, so a bar stores every short
-// substring of its name in `searchKeys`.
+const MAX_CANDIDATE_COUNT = 200;
+const MAX_RESULT_COUNT = 50;
+// The longest pattern that Fuse matches in one piece.
+const MAX_SPELLING_LENGTH = 32;
+const FUSE_OPTIONS = {
+	keys: ["spelling"],
+	threshold: 0.3,
+	ignoreLocation: true,
+};
 
-const MAX_KEY_LENGTH = 10;
+/**
+ * Ranks by open state, rating and distance. Without `station` it covers the
+ * whole city, and distances are from `defaultOrigin`.
+ */
+export const searchBarsByCriteria = (
+	bars,
+	{ station, maxPriceKrw, foodType, defaultOrigin },
+	now,
+) =>
+	sortBars(
+		filterBars(bars, {
+			origin: station ?? defaultOrigin,
+			radiusMeters: station ? DEFAULT_RADIUS_METERS : null,
+			foodTypes: foodType ? [foodType] : [],
+			maxPriceKrw,
+		}),
+		BarSort.RECOMMENDED,
+		now,
+	);
 
-/** Returns `text` without the differences of case, character width and spacing. */
-export const toComparableText = (text) =>
-	normalizeText(text).normalize("NFKC").toLowerCase().replace(/\s/g, "");
+const toSpelling = (text) => toJamo(toSearchKey(text));
 
-export const toSearchKey = (searchText) =>
-	[...toComparableText(searchText)].slice(0, MAX_KEY_LENGTH).join("");
+const getNameIndex = memoize(
+	(bars) => bars.map((bar) => ({ bar, spelling: toSpelling(bar.name) })),
+	{ cache: new WeakMap() },
+);
 
-export const listSearchKeys = (name) => {
-	const characters = [...toComparableText(name)];
-	return uniq(
-		characters.flatMap((_character, startIndex) =>
-			range(1, MAX_KEY_LENGTH + 1).map((length) =>
-				characters.slice(startIndex, startIndex + length).join(""),
-			),
+/** Fuse is too slow for the whole city on a keystroke, so it scores the names that share the most bigrams. */
+const listCandidates = (bars, spelling) => {
+	const bigrams = uniq(
+		range(Math.max(1, spelling.length - 1)).map((index) =>
+			spelling.slice(index, index + 2),
 		),
 	);
+	const candidates = [];
+	for (const entry of getNameIndex(bars)) {
+		const sharedCount = bigrams.filter((bigram) =>
+			entry.spelling.includes(bigram),
+		).length;
+		if (sharedCount >= bigrams.length / 3)
+			candidates.push({ entry, sharedCount });
+	}
+	return candidates
+		.sort(
+			(left, right) =>
+				right.sharedCount - left.sharedCount ||
+				left.entry.spelling.length - right.entry.spelling.length,
+		)
+		.slice(0, MAX_CANDIDATE_COUNT)
+		.map(({ entry }) => entry);
 };
+
+/** Returns the bars whose names resemble `text`, best first. */
+export const searchBarsByName = (bars, text) => {
+	const spelling = toSpelling(text).slice(0, MAX_SPELLING_LENGTH);
+	if (spelling === "") return [];
+	return new Fuse(listCandidates(bars, spelling), FUSE_OPTIONS)
+		.search(spelling)
+		.slice(0, MAX_RESULT_COUNT)
+		.map(({ item }) => item.bar);
+};
+
+export { listSearchKeys } from "./substringIndex.js";
