@@ -1,5 +1,6 @@
 import { getDistanceMeters } from "@hanjari/functions/domain/distance";
 import { useNavigation } from "@react-navigation/native";
+import { compact } from "es-toolkit";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions } from "react-native";
 import { formatDistance, formatStationName } from "../../utils/formatters";
@@ -19,7 +20,7 @@ import WishlistButton from "./WishlistButton";
 const PRICE_BAND_KRW = 10_000;
 const NARROW_WINDOW_WIDTH = 360;
 
-export const useBarPhotoSize = () =>
+export const useCardPhotoSize = () =>
 	useWindowDimensions().width < NARROW_WINDOW_WIDTH ? 76 : 104;
 
 const formatPriceBand = (t, priceKrw) => {
@@ -29,10 +30,12 @@ const formatPriceBand = (t, priceKrw) => {
 		: t("barCard.priceBand", { bandIndex });
 };
 
-const formatLocation = (bar, station) =>
-	station
-		? `${formatStationName(station)} ${formatDistance(getDistanceMeters(station, bar))}`
-		: formatDistance(bar.distanceMeters);
+const formatLocation = (bar, station) => {
+	if (station) {
+		return `${formatStationName(station)} ${formatDistance(getDistanceMeters(station, bar))}`;
+	}
+	return "distanceMeters" in bar ? formatDistance(bar.distanceMeters) : null;
+};
 
 /**
  * With `station`, the card names it and gives the distance from it in place of
@@ -41,7 +44,7 @@ const formatLocation = (bar, station) =>
 const BarCard = ({ bar, station, freeSlots }) => {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
-	const photoSize = useBarPhotoSize();
+	const photoSize = useCardPhotoSize();
 	const openBar = () => navigation.navigate("BarDetail", { barId: bar.id });
 	const facts = [
 		t(`foodTypes.${bar.foodType}`),
@@ -66,7 +69,7 @@ const BarCard = ({ bar, station, freeSlots }) => {
 					<Row isWrapping style={styles.facts}>
 						<AverageRating bar={bar} />
 						<AppText variant="caption" color="onSurfaceVariant">
-							{facts.join(" · ")}
+							{compact(facts).join(" · ")}
 						</AppText>
 					</Row>
 					<Row gap="xs" isWrapping>

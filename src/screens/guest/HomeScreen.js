@@ -1,10 +1,69 @@
-import { useTranslation } from "react-i18next";
+import { BarSort, sortBars } from "@hanjari/functions/domain/barList";
+import { useEffect, useMemo, useState } from "react";
+import { StyleSheet } from "react-native";
 import Screen from "../../components/common/Screen";
-import TabHeader from "../../components/common/TabHeader";
+import BarList from "../../components/guest/BarList";
+import HomeHeader from "../../components/guest/HomeHeader";
+import HomeListHeader from "../../components/guest/HomeListHeader";
+import MapToggleButton, {
+	MAP_TOGGLE_CLEARANCE,
+} from "../../components/guest/MapToggleButton";
+import NoBarsState from "../../components/guest/NoBarsState";
+import {
+	useBarFilter,
+	useFilteredBars,
+} from "../../context/guest/BarFilterContext";
+import { useNow } from "../../queries/clock";
+import { useStyles } from "../../utils/styles/theme";
 
 const HomeScreen = () => {
-	const { t } = useTranslation();
-	return <Screen header={<TabHeader title={t("guestTabs.home")} />} />;
+	const styles = useStyles(createStyles);
+	const { station, radiusMeters, foodTypes, mood, requestPosition } =
+		useBarFilter();
+	const { data: bars, error, refetch } = useFilteredBars();
+	const [sort, setSort] = useState(BarSort.DISTANCE);
+	const now = useNow();
+	const sortedBars = useMemo(
+		() => bars && sortBars(bars, sort, now),
+		[bars, sort, now],
+	);
+
+	// The list does not wait: it moves to the nearest station when the position arrives.
+	useEffect(() => {
+		requestPosition();
+	}, [requestPosition]);
+
+	return (
+		<Screen header={<HomeHeader />} background="surface">
+			<BarList
+				query={{ data: sortedBars, error, refetch }}
+				listKey={JSON.stringify([
+					station?.id,
+					radiusMeters,
+					foodTypes,
+					mood,
+					sort,
+				])}
+				ListHeaderComponent={
+					<HomeListHeader
+						barCount={bars?.length}
+						sort={sort}
+						onChangeSort={setSort}
+					/>
+				}
+				emptyState={<NoBarsState />}
+				style={styles.list}
+				contentContainerStyle={styles.content}
+			/>
+			<MapToggleButton />
+		</Screen>
+	);
 };
+
+const createStyles = (colors) =>
+	StyleSheet.create({
+		list: { backgroundColor: colors.background },
+		content: { paddingTop: 0, paddingBottom: MAP_TOGGLE_CLEARANCE },
+	});
 
 export default HomeScreen;
