@@ -47,12 +47,14 @@ service cloud.firestore {
 				&& request.resource.data.createdAt == request.time;
 		}
 
-		// matches() counts code points, as the forms do; size() counts UTF-16 units.
+		// Counts as the forms do: in code points, without blanks at either end.
+		// size() alone counts UTF-16 units, and trim() keeps Hangul fillers.
 		function isText(value, minLength, maxLength) {
+			let blanks = '\\s\\v\\p{Z}\\x{115F}\\x{1160}\\x{3164}\\x{FFA0}\\x{2800}\\x{200B}\\x{2060}\\x{FEFF}';
+			let mask = value.replace('[^' + blanks + ']', 'x').replace('[^x]', ' ');
 			return value is string
-				&& value.trim().matches('(?s).{' + string(minLength) + ',}')
-				&& value.replace('(?s).', 'x').size() <= maxLength
-				&& !value.matches('[\\s\\p{Z}\\p{Cf}\\x{115F}\\x{1160}\\x{3164}\\x{FFA0}\\x{2800}]*');
+				&& mask.trim().size() >= minLength
+				&& mask.size() <= maxLength;
 		}
 
 		// A client transaction reads its new id first, so that a retry adds nothing.
@@ -150,7 +152,7 @@ service cloud.firestore {
 			}
 
 			// The id names the guest, so another guest must not learn that it is missing.
-			allow get: if isMissingDocument()
+			allow get, delete: if isMissingDocument()
 				&& id[0:request.auth.uid.size() + 1] == request.auth.uid + '_';
 			allow read, delete: if isUser(resource.data.userId);
 			allow create: if isNewDocumentOfCaller() && isValidEntry(request.resource.data);
