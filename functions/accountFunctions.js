@@ -21,8 +21,6 @@ import {
 	isUserNotFoundError,
 } from "./repositories/identities.js";
 
-export * from "./signInFunctions.js";
-
 // No 0, O, 1, I or L: the code is read out to support.
 const MEMBER_CODE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ";
 const MEMBER_CODE_LENGTH = 8;

@@ -21,6 +21,7 @@ import {
 	settleAsPaid,
 	settleAsRefunded,
 	settleAsTimedOut,
+	writeOrder,
 } from "./repositories/orders.js";
 import { getSnapshots, requireRecord } from "./repositories/records.js";
 import { sweepQuery } from "./repositories/sweep.js";
@@ -150,7 +151,8 @@ export const refundOrder = defineCallable({
 				if (order.refundRequestedAt) return { order, isRepeated: true };
 
 				assertPaidOrder(order);
-				transaction.update(orderRef, {
+				writeOrder(context, transaction, {
+					...order,
 					refundRequestedAt: now,
 					reconcileAt: getReconciliationTime(now),
 				});

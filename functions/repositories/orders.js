@@ -11,18 +11,32 @@ import { recordRefund, recordSale } from "./dailySales.js";
 import { addBarNotification, addUserNotification } from "./notifications.js";
 import { addPointEntry } from "./pointEntries.js";
 
+/**
+ * Replaces an order with the full record `order`, and keeps its copy in
+ * `unservedOrders`, the owner's queue, which does not grow with history.
+ */
+export const writeOrder = ({ firestore }, writer, order) => {
+	const { id, ...fields } = order;
+	const copyRef = firestore.doc(`unservedOrders/${id}`);
+	writer.set(firestore.doc(`orders/${id}`), fields);
+	if (order.status === OrderStatus.PAID && order.servedAt === null)
+		writer.set(copyRef, fields);
+	else writer.delete(copyRef);
+};
+
 // A callable and a sweep can settle one order at the same moment. Each
 // settlement applies only if the status is still the one that its caller read,
 // and resolves to the order as it then stands.
-const settleOrder = ({ firestore }, order, { changes, addSideEffects }) =>
-	firestore.runTransaction(async (transaction) => {
-		const orderRef = firestore.doc(`orders/${order.id}`);
+const settleOrder = (context, order, { changes, addSideEffects }) =>
+	context.firestore.runTransaction(async (transaction) => {
+		const orderRef = context.firestore.doc(`orders/${order.id}`);
 		const currentOrder = toRecord(await transaction.get(orderRef));
 		if (currentOrder.status !== order.status) return currentOrder;
 
 		await addSideEffects(transaction);
-		transaction.update(orderRef, changes);
-		return { ...currentOrder, ...changes };
+		const settledOrder = { ...currentOrder, ...changes };
+		writeOrder(context, transaction, settledOrder);
+		return settledOrder;
 	});
 
 export const addOrderPointEntry = (
