@@ -9,8 +9,12 @@ const SEPARATED_DATE = /^(\d{4})[-./년\s]+(\d{1,2})[-./월\s]+(\d{1,2})[.일]?$
 const getYear = (date) => Number(date.slice(0, 4));
 
 /** Korean law counts by year: a person is an adult from 1 January of the year they turn 19. */
+export const getLatestAdultBirthYear = (now) =>
+	getYear(toSeoulDate(now)) - ADULT_AGE;
+
+/** `birthDate` is null for an account that never passed the age gate. */
 export const isAdult = (birthDate, now) =>
-	getYear(birthDate) <= getYear(toSeoulDate(now)) - ADULT_AGE;
+	birthDate !== null && getYear(birthDate) <= getLatestAdultBirthYear(now);
 
 /** Returns typed text as "YYYY-MM-DD", or null for an impossible or future date. */
 export const parseBirthDate = (text, now) => {
