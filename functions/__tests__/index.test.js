@@ -3,10 +3,10 @@ import { SECRETS } from "../params.js";
 
 let productionFunctions;
 
-beforeAll(async () => {
+beforeAll(() => {
 	// Keeps Google's libraries from looking for a metadata server.
 	process.env.METADATA_SERVER_DETECTION = "none";
-	productionFunctions = await import("../index.js");
+	productionFunctions = jest.requireActual("../index.js");
 });
 
 test("exports exactly the functions that createFunctions builds", () => {
