@@ -17,6 +17,7 @@ import * as reservationRequestFunctions from "./reservationRequestFunctions.js";
 import * as reviewFunctions from "./reviewFunctions.js";
 import * as seatAlertFunctions from "./seatAlertFunctions.js";
 import * as seatBlockFunctions from "./seatBlockFunctions.js";
+import * as signInFunctions from "./signInFunctions.js";
 import * as supportFunctions from "./supportFunctions.js";
 import * as sweepFunctions from "./sweepFunctions.js";
 import * as tableSessionFunctions from "./tableSessionFunctions.js";
@@ -41,6 +42,7 @@ const FUNCTION_FACTORIES = {
 	...reviewFunctions,
 	...seatAlertFunctions,
 	...seatBlockFunctions,
+	...signInFunctions,
 	...supportFunctions,
 	...sweepFunctions,
 	...tableSessionFunctions,

@@ -32,8 +32,8 @@ const changeRole = async (
 	member,
 	claims,
 ) => {
-	const memberRef = firestore.doc(`users/${member.id}`);
 	assertRoleChangeAllowed(member, payload.barId);
+	const memberRef = firestore.doc(`users/${member.id}`);
 	await adminAuth.setCustomUserClaims(member.id, claims);
 
 	try {

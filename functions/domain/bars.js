@@ -1,6 +1,5 @@
 import { uniqBy } from "es-toolkit";
 import { array, boolean, number, object, string } from "yup";
-import { listSearchKeys, toComparableText } from "./barSearch.js";
 import { BarStatus, FoodType, Mood } from "./enums.js";
 import {
 	MAX_CLOSED_DATE_COUNT,
@@ -10,6 +9,7 @@ import {
 import { createEnumSchema, createTextSchema, dateSchema } from "./schemas.js";
 import { addDays, SEOUL_TIME_ZONE, toSeoulDate } from "./seoulTime.js";
 import { findNearestStation } from "./stations.js";
+import { listSearchKeys, toComparableText } from "./substringIndex.js";
 
 /** The most bars in one importBars call, which keeps its write under Firestore's 10 MiB. */
 export const IMPORT_CHUNK_SIZE = 500;
