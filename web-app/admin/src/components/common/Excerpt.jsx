@@ -1,0 +1,8 @@
+const Excerpt = ({ title, text }) => (
+	<>
+		<strong>{title}</strong>
+		<p className="caption clamped">{text}</p>
+	</>
+);
+
+export default Excerpt;

@@ -1,0 +1,24 @@
+import { pickChanges } from "@hanjari/functions/domain/edits";
+import { pick } from "es-toolkit";
+import { useState } from "react";
+
+/**
+ * Prepares the form of `record`, or of a new one when it is undefined. A new
+ * record keeps its `id` across attempts, so a retry never creates it twice.
+ */
+export const useRecordEdit = (record, emptyValues) => {
+	const [id] = useState(() => record?.id ?? crypto.randomUUID());
+	const [initialValues] = useState(() =>
+		record ? pick(record, Object.keys(emptyValues)) : emptyValues,
+	);
+	const isNew = !record;
+
+	return {
+		id,
+		initialValues,
+		toEdit: (values) => ({
+			isNew,
+			changes: isNew ? values : pickChanges(initialValues, values),
+		}),
+	};
+};
