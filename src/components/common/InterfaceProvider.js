@@ -36,7 +36,10 @@ const InterfaceProvider = ({ children }) => {
 					<ThemeProvider
 						theme={isDarkTheme ? DARK_PAPER_THEME : LIGHT_PAPER_THEME}
 					>
-						<ActionSheetProvider>{children}</ActionSheetProvider>
+						<ActionSheetProvider>
+							{/* This provider takes exactly one child. */}
+							<>{children}</>
+						</ActionSheetProvider>
 						<ToastHost />
 					</ThemeProvider>
 				</KeyboardProvider>
