@@ -1,6 +1,5 @@
 import { randomUUID } from "node:crypto";
 import { range } from "es-toolkit";
-import { listSearchKeys } from "../../functions/domain/barSearch.js";
 import {
 	BarStatus,
 	CancelReason,
@@ -20,6 +19,7 @@ import {
 	SEOUL_TIME_ZONE,
 	toInstant,
 } from "../../functions/domain/seoulTime.js";
+import { listSearchKeys } from "../../functions/domain/substringIndex.js";
 import { createTableSessionFields } from "../../functions/domain/tableSessions.js";
 import { createUserFields } from "../../functions/domain/users.js";
 

@@ -21,16 +21,14 @@ const addReview = (seed, { sessionId, userId, barId, servedAt }) =>
 
 export const addGuestHistory = (seed, guest, bars) => {
 	const { now } = seed;
-	const orders = bars
-		.slice(0, 3)
-		.map((bar, index) =>
-			addVisit(seed, {
-				guest,
-				bar,
-				menuItems: bar.menuItems.slice(0, 3),
-				startAt: getEveningTime(now, -3 - 6 * index),
-			}),
-		);
+	const orders = bars.slice(0, 3).map((bar, index) =>
+		addVisit(seed, {
+			guest,
+			bar,
+			menuItems: bar.menuItems.slice(0, 3),
+			startAt: getEveningTime(now, -3 - 6 * index),
+		}),
+	);
 	addReview(seed, orders.at(-1));
 
 	addReservation(

@@ -11,7 +11,7 @@ import {
 import { recordSale } from "../../functions/repositories/dailySales.js";
 import { addOrderPointEntry } from "../../functions/repositories/orders.js";
 import { buildOrder, buildReservation, buildTableSession } from "./builders.js";
-import { addRecord, addReservation } from "./seedWriter.js";
+import { addOrder, addRecord, addReservation } from "./seedWriter.js";
 
 /** Returns 20:00 in Seoul, `dayOffset` days from `now`. */
 export const getEveningTime = (now, dayOffset) =>
@@ -33,9 +33,8 @@ export const addVisit = (
 	addRecord(seed, "tableSessions", { ...session, orderCount: 1 });
 
 	const servedAt = reservation.endedAt && addMinutes(session.openedAt, 10);
-	const order = addRecord(
+	const order = addOrder(
 		seed,
-		"orders",
 		buildOrder(session, menuItems, { note, servedAt }),
 	);
 	addOrderPointEntry({ ...seed, now: order.paidAt }, seed.batch, order, {

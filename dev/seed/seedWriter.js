@@ -1,6 +1,8 @@
 import { randomUUID } from "node:crypto";
 import { ACTIVE_RESERVATION_STATUSES } from "../../functions/domain/enums.js";
 import { listHeldSlots } from "../../functions/domain/seats.js";
+import { writeOrder } from "../../functions/repositories/orders.js";
+import { writeReservation } from "../../functions/repositories/reservationDocuments.js";
 import { incrementSeats } from "../../functions/repositories/seatDays.js";
 
 // `seed` is `{ firestore, batch, now }`, which also serves as a repository's context.
@@ -26,5 +28,11 @@ export const addReservation = (seed, reservation) => {
 			delta: partySize,
 		});
 	}
-	return addRecord(seed, "reservations", reservation);
+	writeReservation(seed, seed.batch, reservation);
+	return reservation;
+};
+
+export const addOrder = (seed, order) => {
+	writeOrder(seed, seed.batch, order);
+	return order;
 };

@@ -11,7 +11,11 @@ import {
 	buildUser,
 } from "../../dev/seed/builders.js";
 import { seedBarPhotos } from "../../dev/seed/photos.js";
-import { addRecord, addReservation } from "../../dev/seed/seedWriter.js";
+import {
+	addOrder,
+	addRecord,
+	addReservation,
+} from "../../dev/seed/seedWriter.js";
 import {
 	encodeStations,
 	STATIONS_DOCUMENT_ID,
@@ -86,7 +90,9 @@ export const createDatabase = ({ firestore }) => {
 		seedMenuItem: (bar, fields) =>
 			seedRecord("menuItems", buildMenuItem(bar, fields)),
 		seedOrder: (session, menuItems, fields) =>
-			seedRecord("orders", buildOrder(session, menuItems, fields)),
+			commitSeed((seed) =>
+				addOrder(seed, buildOrder(session, menuItems, fields)),
+			),
 		updateRecord: async (path, fields) => {
 			await firestore.doc(path).update(fields);
 		},
