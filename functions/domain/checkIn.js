@@ -45,7 +45,11 @@ export const findCheckInPositionError = (bar, position) => {
 	const exactDistanceMeters = getDistanceMeters(position, bar);
 	if (exactDistanceMeters <= CHECK_IN_RADIUS_METERS) return null;
 
-	const distanceMeters = Math.round(exactDistanceMeters);
+	// 50.3 m must not read as "50 m away".
+	const distanceMeters = Math.max(
+		Math.round(exactDistanceMeters),
+		CHECK_IN_RADIUS_METERS + 1,
+	);
 	return new DomainError(
 		ErrorCode.CHECK_IN_TOO_FAR,
 		`distanceMeters=${distanceMeters} exceeds ${CHECK_IN_RADIUS_METERS}`,
