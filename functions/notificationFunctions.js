@@ -1,12 +1,13 @@
 import { createHash } from "node:crypto";
+import { GrpcStatus } from "firebase-admin/firestore";
 import { logger } from "firebase-functions/logger";
 import { object, string } from "yup";
 import { requireGuest } from "./access.js";
 import { defineCallable, defineCreateTrigger } from "./defineFunction.js";
 import { NotificationType, ServiceCallKind } from "./domain/enums.js";
 import { getNotificationText } from "./domain/notificationText.js";
-import { toRecord, toRecords } from "./domain/records.js";
-import { getSnapshots } from "./repositories/records.js";
+import { toRecords } from "./domain/records.js";
+import { retryOnConflict } from "./repositories/optimisticLock.js";
 
 const tokenSchema = object({ token: string().required().max(4096) });
 
@@ -51,6 +52,10 @@ export const markNotificationsRead = defineCallable({
 	},
 });
 
+const ignoreAlreadyExists = (error) => {
+	if (error.code !== GrpcStatus.ALREADY_EXISTS) throw error;
+};
+
 // The ids derive from the source document, so a repeated trigger adds nothing.
 const notifyOwners = async (
 	{ firestore, snapshot, now },
@@ -59,15 +64,14 @@ const notifyOwners = async (
 	const owners = toRecords(
 		await firestore.collection("users").where("barId", "==", barId).get(),
 	);
-	const batch = firestore.batch();
-	for (const owner of owners) {
-		batch.set(
-			firestore.doc(`notifications/${snapshot.id}_${owner.id}`),
-			{ userId: owner.id, type, params, createdAt: now },
-			{ merge: true },
-		);
-	}
-	await batch.commit();
+	await Promise.all(
+		owners.map((owner) =>
+			firestore
+				.doc(`notifications/${snapshot.id}_${owner.id}`)
+				.create({ userId: owner.id, type, params, createdAt: now })
+				.catch(ignoreAlreadyExists),
+		),
+	);
 };
 
 export const fanOutBarNotification = defineCreateTrigger({
@@ -111,33 +115,41 @@ const sendToDevice = async (
 	}
 };
 
+/** Resolves to true for one caller only, however many deliveries of the trigger overlap. */
+const claimNotification = ({ firestore, snapshot, now }) =>
+	retryOnConflict(async () => {
+		const currentSnapshot = await firestore.doc(snapshot.ref.path).get();
+		if (!currentSnapshot.exists || currentSnapshot.get("sentAt")) return false;
+
+		await currentSnapshot.ref.update(
+			{ sentAt: now },
+			{ lastUpdateTime: currentSnapshot.updateTime },
+		);
+		return true;
+	});
+
 export const pushNotification = defineCreateTrigger({
 	collectionName: "notifications",
 	handler: async (context) => {
-		const { firestore, snapshot, now } = context;
+		const { firestore, snapshot } = context;
 		const { userId, type, params } = snapshot.data();
-		const [notification, user] = (
-			await getSnapshots(firestore, firestore, [
-				snapshot.ref.path,
-				`users/${userId}`,
-			])
-		).map(toRecord);
-		if (!notification || notification.sentAt) return;
-
-		const devices = toRecords(
-			await firestore
+		const [userSnapshot, devices] = await Promise.all([
+			firestore.doc(`users/${userId}`).get(),
+			firestore
 				.collection("pushTokens")
 				.where("userId", "==", userId)
-				.get(),
-		);
+				.get()
+				.then(toRecords),
+		]);
+		if (!(await claimNotification(context))) return;
+
 		const message = {
-			...getNotificationText(notification, user.language),
+			...getNotificationText({ type, params }, userSnapshot.get("language")),
 			payload: { type, params },
 			isSilent: params.kind === ServiceCallKind.HELP,
 		};
 		await Promise.all(
 			devices.map((device) => sendToDevice(context, device, message)),
 		);
-		await snapshot.ref.update({ sentAt: now });
 	},
 });
