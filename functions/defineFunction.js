@@ -30,6 +30,13 @@ const parsePayload = (schema, data) => {
 	try {
 		return schema.validateSync(data ?? {}, { stripUnknown: true });
 	} catch (error) {
+		// Yup throws a TypeError on a key such as "constructor" or "toString".
+		if (error instanceof TypeError) {
+			throw new DomainError(
+				ErrorCode.INVALID_PAYLOAD,
+				`payload cannot be cast: ${error.message}`,
+			);
+		}
 		if (!(error instanceof ValidationError)) throw error;
 		// Yup's message can quote the value, which may be a card number.
 		throw new DomainError(

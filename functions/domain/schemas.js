@@ -3,9 +3,10 @@ import { isValidDate } from "./seoulTime.js";
 import { countCharacters, normalizeText } from "./text.js";
 
 // The character set excludes "/", so an id cannot address another collection.
+// Firestore reserves ids of the form "__name__".
 export const idSchema = string()
 	.required()
-	.matches(/^[\w-]{1,128}$/);
+	.matches(/^(?!__.*__$)[\w-]{1,128}$/);
 
 export const dateSchema = string()
 	.required()
