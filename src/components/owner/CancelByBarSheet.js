@@ -1,0 +1,66 @@
+import {
+	CancelReason,
+	OWNER_CANCEL_REASONS,
+	ReservationStatus,
+} from "@hanjari/functions/domain/enums";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useOwnBar } from "../../context/owner/OwnBarContext";
+import { useCancelReservationAsOwner } from "../../queries/barReservations";
+import ConfirmSheet from "../common/ConfirmSheet";
+import Icon from "../common/Icon";
+import ListRow from "../common/ListRow";
+import Stack from "../common/Stack";
+import ReservationHeading from "./ReservationHeading";
+
+const getDefaultReason = (bar, { businessDate, status }) => {
+	if (status === ReservationStatus.CHECKED_IN) return CancelReason.ID_REFUSED;
+	return bar.closedDates.includes(businessDate)
+		? CancelReason.BAR_CLOSED
+		: CancelReason.NO_SEAT;
+};
+
+const CancelByBarSheet = ({ reservation, onClose }) => {
+	const { t } = useTranslation();
+	const [reason, setReason] = useState(
+		getDefaultReason(useOwnBar(), reservation),
+	);
+	const cancellation = useCancelReservationAsOwner();
+
+	return (
+		<ConfirmSheet
+			title={t("owner.cancel.title")}
+			message={t("owner.cancel.message")}
+			confirmLabel={t("owner.cancel.confirm")}
+			isLoading={cancellation.isPending || cancellation.isSuccess}
+			onConfirm={() =>
+				cancellation.mutate({ reservationId: reservation.id, reason })
+			}
+			onClose={onClose}
+		>
+			<ReservationHeading reservation={reservation} />
+			<Stack role="radiogroup">
+				{OWNER_CANCEL_REASONS.map((option) => (
+					<ListRow
+						key={option}
+						role="radio"
+						aria-checked={option === reason}
+						title={t(`owner.cancel.reasons.${option}`)}
+						trailing={
+							<Icon
+								name={
+									option === reason ? "radio-button-on" : "radio-button-off"
+								}
+								size={24}
+								color={option === reason ? "primary" : "outline"}
+							/>
+						}
+						onPress={() => setReason(option)}
+					/>
+				))}
+			</Stack>
+		</ConfirmSheet>
+	);
+};
+
+export default CancelByBarSheet;

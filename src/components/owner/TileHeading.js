@@ -1,0 +1,66 @@
+import { StyleSheet, View } from "react-native";
+import { RADIUS, SPACING, useStyles } from "../../utils/styles/theme";
+import AppText from "../common/AppText";
+import Row from "../common/Row";
+import Stack from "../common/Stack";
+
+export const TILE_SIZE = 40;
+
+/**
+ * The first row of a queue card: a tile with a seat label or a time, then
+ * `leading`, the title over `subtitle` or `children`, and `trailing`.
+ */
+const TileHeading = ({
+	tileText,
+	tileLabel,
+	leading,
+	title,
+	subtitle,
+	trailing,
+	children,
+}) => {
+	const styles = useStyles(createStyles);
+	return (
+		<Row gap="md">
+			<View style={styles.tile}>
+				<AppText
+					variant={tileText.length > 2 ? "bodyStrong" : "title"}
+					color="primary"
+					align="center"
+					aria-label={tileLabel}
+				>
+					{tileText}
+				</AppText>
+			</View>
+			{leading}
+			<Stack isFlexible style={styles.text}>
+				<AppText variant="title" numberOfLines={2}>
+					{title}
+				</AppText>
+				{Boolean(subtitle) && (
+					<AppText variant="caption" color="onSurfaceVariant">
+						{subtitle}
+					</AppText>
+				)}
+				{children}
+			</Stack>
+			{trailing}
+		</Row>
+	);
+};
+
+const createStyles = (colors) =>
+	StyleSheet.create({
+		tile: {
+			minWidth: TILE_SIZE,
+			maxWidth: "32%",
+			minHeight: TILE_SIZE,
+			justifyContent: "center",
+			paddingHorizontal: SPACING.sm,
+			borderRadius: RADIUS.sm,
+			backgroundColor: colors.primaryContainer,
+		},
+		text: { gap: 2 },
+	});
+
+export default TileHeading;

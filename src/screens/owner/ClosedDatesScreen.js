@@ -1,0 +1,105 @@
+import { ReservationStatus } from "@hanjari/functions/domain/enums";
+import { getWeekday } from "@hanjari/functions/domain/seoulTime";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import AppText from "../../components/common/AppText";
+import Notice from "../../components/common/Notice";
+import QueryFallback from "../../components/common/QueryFallback";
+import Screen from "../../components/common/Screen";
+import ScreenHeader from "../../components/common/ScreenHeader";
+import ScrollContent from "../../components/common/ScrollContent";
+import CalendarDay from "../../components/owner/CalendarDay";
+import CancelByBarSheet from "../../components/owner/CancelByBarSheet";
+import ClosedDateFooter from "../../components/owner/ClosedDateFooter";
+import GuestCard from "../../components/owner/GuestCard";
+import MonthCalendar from "../../components/owner/MonthCalendar";
+import SectionTitle from "../../components/owner/SectionTitle";
+import { useSelectedRecord } from "../../components/owner/useSelectedRecord";
+import { useBusinessDate, useOwnBar } from "../../context/owner/OwnBarContext";
+import { useBarReservations } from "../../queries/barReservations";
+import { formatDate } from "../../utils/formatters";
+
+/** A closure does not affect guests who are already seated, so `reservations` omits them. */
+const describeDate = (bar, activeReservations, date) => ({
+	date,
+	isClosed: bar.closedDates.includes(date),
+	isWeeklyDayOff: !bar.openingHours
+		.map(({ weekday }) => weekday)
+		.includes(getWeekday(date)),
+	reservations: activeReservations.filter(
+		({ businessDate, status }) =>
+			businessDate === date && status !== ReservationStatus.SEATED,
+	),
+});
+
+const ClosedDatesScreen = () => {
+	const { t } = useTranslation();
+	const bar = useOwnBar();
+	// Fixed at mount: closing tonight after midnight moves the business date on, and must stay reversible.
+	const [today] = useState(useBusinessDate());
+	const [selectedDate, setSelectedDate] = useState(today);
+	const reservationsQuery = useBarReservations();
+	const activeReservations = reservationsQuery.data ?? [];
+	const selectedDay = describeDate(bar, activeReservations, selectedDate);
+	const { reservations, isClosed } = selectedDay;
+	const cancellation = useSelectedRecord(reservations);
+	const header = <ScreenHeader title={t("owner.closedDates.title")} />;
+
+	if (!reservationsQuery.data) {
+		return (
+			<Screen header={header}>
+				<QueryFallback query={reservationsQuery} />
+			</Screen>
+		);
+	}
+
+	const renderDay = (date) => (
+		<CalendarDay
+			{...describeDate(bar, activeReservations, date)}
+			isPast={date < today}
+			isToday={date === today}
+			isSelected={date === selectedDate}
+			onPress={() => setSelectedDate(date)}
+		/>
+	);
+
+	return (
+		<Screen header={header}>
+			<ScrollContent>
+				<MonthCalendar minDate={today} renderDay={renderDay} />
+				<SectionTitle>{formatDate(selectedDate)}</SectionTitle>
+				{reservations.length === 0 && (
+					<AppText color="onSurfaceVariant">
+						{t("owner.closedDates.noReservations")}
+					</AppText>
+				)}
+				{isClosed && reservations.length > 0 && (
+					<Notice
+						tone="warning"
+						icon="alert-circle"
+						title={t("owner.closedDates.standingTitle", {
+							count: reservations.length,
+						})}
+						message={t("owner.closedDates.standingMessage")}
+					/>
+				)}
+				{reservations.map((reservation) => (
+					<GuestCard
+						key={reservation.id}
+						reservation={reservation}
+						onCancel={cancellation.selectRecord}
+					/>
+				))}
+			</ScrollContent>
+			<ClosedDateFooter {...selectedDay} />
+			{cancellation.record && (
+				<CancelByBarSheet
+					reservation={cancellation.record}
+					onClose={cancellation.clearSelection}
+				/>
+			)}
+		</Screen>
+	);
+};
+
+export default ClosedDatesScreen;

@@ -1,0 +1,58 @@
+import { isRefundable } from "@hanjari/functions/domain/ownerQueues";
+import { useTranslation } from "react-i18next";
+import EmptyState from "../../components/common/EmptyState";
+import QueryList from "../../components/common/QueryList";
+import Screen from "../../components/common/Screen";
+import Stack from "../../components/common/Stack";
+import OrderTicket from "../../components/owner/OrderTicket";
+import OwnerHeader from "../../components/owner/OwnerHeader";
+import QueueSkeleton from "../../components/owner/QueueSkeleton";
+import RefundSheet from "../../components/owner/RefundSheet";
+import ServiceCallCard from "../../components/owner/ServiceCallCard";
+import ShiftSummary from "../../components/owner/ShiftSummary";
+import { useSelectedRecord } from "../../components/owner/useSelectedRecord";
+import { useUnservedOrders } from "../../queries/barOrders";
+import { useBarServiceCalls } from "../../queries/barServiceCalls";
+
+const OrdersScreen = () => {
+	const { t } = useTranslation();
+	const callsQuery = useBarServiceCalls();
+	const ordersQuery = useUnservedOrders();
+	const refund = useSelectedRecord(ordersQuery.data?.filter(isRefundable));
+	const serviceCalls = callsQuery.data ?? [];
+
+	const listHeader = (
+		<Stack gap="md">
+			<ShiftSummary />
+			{serviceCalls.map((serviceCall) => (
+				<ServiceCallCard key={serviceCall.id} serviceCall={serviceCall} />
+			))}
+		</Stack>
+	);
+	const emptyState = (
+		<EmptyState
+			illustration="serviceBell"
+			title={t("owner.orders.emptyTitle")}
+			message={t("owner.orders.emptyMessage")}
+		/>
+	);
+
+	return (
+		<Screen header={<OwnerHeader title={t("owner.orders.title")} />}>
+			<QueryList
+				query={callsQuery.data ? ordersQuery : callsQuery}
+				skeleton={<QueueSkeleton />}
+				ListHeaderComponent={listHeader}
+				emptyState={serviceCalls.length === 0 ? emptyState : null}
+				renderItem={({ item }) => (
+					<OrderTicket order={item} onRefund={refund.selectRecord} />
+				)}
+			/>
+			{refund.record && (
+				<RefundSheet order={refund.record} onClose={refund.clearSelection} />
+			)}
+		</Screen>
+	);
+};
+
+export default OrdersScreen;
