@@ -124,12 +124,20 @@ service cloud.firestore {
 			allow read: if isVisitParticipant() || isOperator();
 		}
 
+		match /activeReservations/{id} {
+			allow read: if isVisitParticipant() || isOperator();
+		}
+
 		match /tableSessions/{id} {
 			allow read: if isVisitParticipant() || isOperator();
 		}
 
 		match /orders/{id} {
 			allow read: if isVisitParticipant() || isOperator();
+		}
+
+		match /unservedOrders/{id} {
+			allow read: if isBarOwner(resource.data.barId);
 		}
 
 		match /dailySales/{id} {

@@ -18,15 +18,19 @@ export const requireSignIn = (auth) => {
 /** Admits every active account: an owner or an operator is a guest too. */
 export const requireGuest = async (auth, firestore) => {
 	requireSignIn(auth);
-	const user = toRecord(await firestore.doc(`users/${auth.uid}`).get());
+	const userSnapshot = await firestore.doc(`users/${auth.uid}`).get();
+	const user = toRecord(userSnapshot);
 	assertActiveUser(user);
-	return { auth, user };
+	return { auth, user, userSnapshot };
 };
 
-// A token outlives a demotion by up to an hour, so the user document must agree with it.
+/** A token outlives a demotion by up to an hour, so the user document must agree with it. */
+export const hasRole = ({ auth, user }, role) =>
+	user.role === role && auth.token.role === role;
+
 const createRoleCheck = (role) => async (auth, firestore) => {
 	const caller = await requireGuest(auth, firestore);
-	if (caller.user.role !== role || auth.token.role !== role) {
+	if (!hasRole(caller, role)) {
 		throw new DomainError(
 			ErrorCode.PERMISSION_DENIED,
 			`uid=${auth.uid} does not have role=${role}`,

@@ -1,10 +1,11 @@
+import { without } from "es-toolkit";
 import { boolean, object } from "yup";
 import { requireOwner } from "./access.js";
 import { defineCallable } from "./defineFunction.js";
+import { dropPastClosedDates } from "./domain/bars.js";
 import { assertBelowLimit, ErrorCode } from "./domain/errors.js";
 import { MAX_CLOSED_DATE_COUNT } from "./domain/limits.js";
 import { dateSchema, idSchema } from "./domain/schemas.js";
-import { addDays, toSeoulDate } from "./domain/seoulTime.js";
 import { queueCatalogUpdate } from "./repositories/catalog.js";
 import { requireRecord } from "./repositories/records.js";
 import { sendDueSeatAlerts } from "./repositories/seatAlerts.js";
@@ -34,10 +35,9 @@ export const setClosedDate = defineCallable({
 	handler: (context) =>
 		updateOwnBar(context, (bar) => {
 			const { date, isClosed } = context.payload;
-			// Yesterday's hours may still be running; older dates no longer matter.
-			const yesterday = addDays(toSeoulDate(context.now), -1);
-			const otherDates = bar.closedDates.filter(
-				(closedDate) => closedDate !== date && closedDate >= yesterday,
+			const otherDates = dropPastClosedDates(
+				without(bar.closedDates, date),
+				context.now,
 			);
 			if (!isClosed) return { closedDates: otherDates };
 

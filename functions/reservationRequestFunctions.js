@@ -19,6 +19,7 @@ import {
 	retryOnConflict,
 } from "./repositories/optimisticLock.js";
 import { getSnapshots, requireRecord } from "./repositories/records.js";
+import { writeReservation } from "./repositories/reservationDocuments.js";
 import {
 	enforceDeadline,
 	queryActiveReservations,
@@ -29,36 +30,62 @@ import {
 	toSeatDays,
 } from "./repositories/seatDays.js";
 
-const commitRequest = async (context) => {
+const storeRequest = (context, request, unchangedSnapshots) => {
+	const { firestore, payload } = context;
+	const { reservationId, barId } = payload;
+	const reservation = {
+		id: reservationId,
+		...createReservationFields(request),
+	};
+
+	const batch = firestore.batch();
+	for (const snapshot of unchangedSnapshots) requireUnchanged(batch, snapshot);
+	writeReservation(context, batch, reservation);
+	incrementSeats(context, batch, {
+		barId,
+		fieldName: "heldSeats",
+		slots: listHeldSlots(request.startAt),
+		delta: request.partySize,
+	});
+	addBarNotification(context, batch, {
+		barId,
+		type: NotificationType.RESERVATION_REQUESTED,
+		params: toReservationParams(reservation),
+	});
+	return batch.commit();
+};
+
+/**
+ * `userSnapshot` must predate the reads here: a request of the same guest that
+ * they miss has then changed the user document, and fails the batch.
+ */
+const attemptRequest = async (context, userSnapshot) => {
 	const { firestore, user, payload, now } = context;
 	const { reservationId, barId, partySize, moodPreference } = payload;
 	const startAt = new Date(payload.startAtMs);
 
-	const [reservationSnapshot, userSnapshot, barSnapshot, ...seatDaySnapshots] =
-		await getSnapshots(firestore, firestore, [
+	const [snapshots, activeReservations] = await Promise.all([
+		getSnapshots(firestore, firestore, [
 			`reservations/${reservationId}`,
-			`users/${user.id}`,
 			`bars/${barId}`,
 			...listSeatDayPaths(barId, [startAt]),
-		]);
+		]),
+		queryActiveReservations(firestore, user.id).get().then(toRecords),
+	]);
+	const [reservationSnapshot, barSnapshot, ...seatDaySnapshots] = snapshots;
+	// A repeated swipe can show in either read first.
+	if (activeReservations.some(({ id }) => id === reservationId)) return;
 	if (reservationSnapshot.exists) {
 		requireRecord(reservationSnapshot, { userId: user.id });
 		return;
 	}
-
-	// Read after the user document: a request that this query misses has changed
-	// that document since, and fails the batch below.
-	const activeReservations = toRecords(
-		await queryActiveReservations(firestore, user.id).get(),
-	);
-	if (activeReservations.some(({ id }) => id === reservationId)) return;
 
 	const overdueReservation = activeReservations.find((reservation) =>
 		getOverdueTransition(reservation, now),
 	);
 	if (overdueReservation) {
 		await enforceDeadline(context, overdueReservation.id);
-		return commitRequest(context);
+		return attemptRequest(context, await userSnapshot.ref.get());
 	}
 
 	const request = {
@@ -74,24 +101,11 @@ const commitRequest = async (context) => {
 		activeReservations,
 		seatDays: toSeatDays(seatDaySnapshots),
 	});
-
-	const batch = firestore.batch();
-	for (const snapshot of [userSnapshot, ...seatDaySnapshots])
-		requireUnchanged(batch, snapshot);
-	incrementSeats(context, batch, {
-		barId,
-		fieldName: "heldSeats",
-		slots: listHeldSlots(startAt),
-		delta: partySize,
-	});
-	const fields = createReservationFields(request);
-	batch.create(reservationSnapshot.ref, fields);
-	addBarNotification(context, batch, {
-		barId,
-		type: NotificationType.RESERVATION_REQUESTED,
-		params: toReservationParams({ id: reservationId, ...fields }),
-	});
-	await batch.commit();
+	await storeRequest(context, request, [
+		userSnapshot,
+		reservationSnapshot,
+		...seatDaySnapshots,
+	]);
 };
 
 export const requestReservation = defineCallable({
@@ -104,7 +118,13 @@ export const requestReservation = defineCallable({
 		moodPreference: createEnumSchema(Mood).nullable().default(null),
 	}),
 	handler: async (context) => {
-		await retryOnConflict(() => commitRequest(context));
-		return { reservationId: context.payload.reservationId };
+		const { userSnapshot, payload } = context;
+		await retryOnConflict(async ({ isRetry }) =>
+			attemptRequest(
+				context,
+				isRetry ? await userSnapshot.ref.get() : userSnapshot,
+			),
+		);
+		return { reservationId: payload.reservationId };
 	},
 });

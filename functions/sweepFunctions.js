@@ -1,20 +1,23 @@
 import { defineSweep } from "./defineFunction.js";
 import { canCancelFreely, NO_SHOW_MINUTES } from "./domain/deadlines.js";
 import { NotificationType, ReservationStatus } from "./domain/enums.js";
-import { toRecord } from "./domain/records.js";
 import { Transition } from "./domain/reservationTransitions.js";
 import { addMinutes } from "./domain/seoulTime.js";
 import {
 	addUserNotification,
 	toReservationParams,
 } from "./repositories/notifications.js";
+import {
+	readActiveReservation,
+	writeReservation,
+} from "./repositories/reservationDocuments.js";
 import { enforceDeadline } from "./repositories/reservations.js";
 import { sweepQuery } from "./repositories/sweep.js";
 
 const enforceDeadlines = (context, { statuses, timeField, cutoff }) =>
 	sweepQuery(
 		context.firestore
-			.collection("reservations")
+			.collection("activeReservations")
 			.where("status", "in", statuses)
 			.where(timeField, "<=", cutoff)
 			.orderBy(timeField),
@@ -50,13 +53,14 @@ export const closeOverdueTableSessions = defineSweep({
 
 const sendReminder = (context, reservationId) =>
 	context.firestore.runTransaction(async (transaction) => {
-		const reservationRef = context.firestore.doc(
-			`reservations/${reservationId}`,
+		const reservation = await readActiveReservation(
+			context,
+			transaction,
+			reservationId,
 		);
-		const reservation = toRecord(await transaction.get(reservationRef));
-		if (reservation.remindAt === null) return;
+		if (!reservation?.remindAt) return;
 
-		transaction.update(reservationRef, { remindAt: null });
+		writeReservation(context, transaction, { ...reservation, remindAt: null });
 		if (!canCancelFreely(reservation, context.now)) return;
 		addUserNotification(context, transaction, {
 			userId: reservation.userId,
@@ -69,7 +73,7 @@ export const sendCancellationReminders = defineSweep({
 	handler: (context) =>
 		sweepQuery(
 			context.firestore
-				.collection("reservations")
+				.collection("activeReservations")
 				.where("remindAt", "<=", context.now)
 				.orderBy("remindAt"),
 			({ id }) => sendReminder(context, id),

@@ -21,9 +21,12 @@ export const requireUnchanged = (batch, snapshot) => {
 	else batch.create(snapshot.ref, fields);
 };
 
-export const retryOnConflict = (readAndCommit) =>
-	retry(readAndCommit, {
+/** Calls `readAndCommit({ isRetry })` until its batch meets no conflict. */
+export const retryOnConflict = (readAndCommit) => {
+	let attemptCount = 0;
+	return retry(() => readAndCommit({ isRetry: attemptCount++ > 0 }), {
 		retries: MAX_RETRY_COUNT,
 		delay: (attemptIndex) => random((attemptIndex + 1) * BACKOFF_STEP_MS),
 		shouldRetry: (error) => CONFLICT_CODES.includes(error.code),
 	});
+};

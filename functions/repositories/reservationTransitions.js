@@ -15,6 +15,7 @@ import {
 	addUserNotification,
 	toReservationParams,
 } from "./notifications.js";
+import { writeReservation } from "./reservationDocuments.js";
 import { incrementSeats } from "./seatDays.js";
 
 const applyNoShowPenalty = async (context, transaction, reservation) => {
@@ -87,12 +88,13 @@ export const applyTransition = async (
 	}
 	addTransitionNotification(context, transaction, reservation, transition);
 
-	const changes = {
+	const updatedReservation = {
+		...reservation,
 		status: transition.to,
 		[transition.timestampField]: now,
 		remindAt: null,
 		...fields,
 	};
-	transaction.update(firestore.doc(`reservations/${reservation.id}`), changes);
-	return { ...reservation, ...changes };
+	writeReservation(context, transaction, updatedReservation);
+	return updatedReservation;
 };

@@ -1,23 +1,16 @@
-import {
-	ACTIVE_RESERVATION_STATUSES,
-	BarStatus,
-	CancelReason,
-} from "../domain/enums.js";
+import { BarStatus, CancelReason } from "../domain/enums.js";
 import { findOpeningPeriod } from "../domain/openingHours.js";
-import { toRecord } from "../domain/records.js";
 import {
 	assertLegalTransition,
 	getOverdueTransition,
 	Transition,
 } from "../domain/reservationTransitions.js";
 import { requireRecord } from "./records.js";
+import { readActiveReservation } from "./reservationDocuments.js";
 import { applyTransition } from "./reservationTransitions.js";
 
 export const queryActiveReservations = (firestore, userId) =>
-	firestore
-		.collection("reservations")
-		.where("userId", "==", userId)
-		.where("status", "in", ACTIVE_RESERVATION_STATUSES);
+	firestore.collection("activeReservations").where("userId", "==", userId);
 
 export const getReservedBar = async (firestore, reservation) =>
 	requireRecord(await firestore.doc(`bars/${reservation.barId}`).get());
@@ -51,12 +44,13 @@ const getOverdueChange = async ({ firestore, now }, reservation) => {
 /** Ends the reservation if one of its deadlines has passed. */
 export const enforceDeadline = (context, reservationId) =>
 	context.firestore.runTransaction(async (transaction) => {
-		const reservation = toRecord(
-			await transaction.get(
-				context.firestore.doc(`reservations/${reservationId}`),
-			),
+		const reservation = await readActiveReservation(
+			context,
+			transaction,
+			reservationId,
 		);
-		const change = await getOverdueChange(context, reservation);
+		const change =
+			reservation && (await getOverdueChange(context, reservation));
 		if (change)
 			await applyTransition(context, transaction, { reservation, ...change });
 	});
