@@ -9,7 +9,7 @@ const listLabels = (palette) => [
 	{
 		id: "road-labels",
 		sourceLayer: "roads",
-		minzoom: 13,
+		minzoom: 12.5,
 		size: interpolateByZoom({ 13: 9.5, 17: 13 }),
 		color: palette.roadLabel,
 		layout: { "symbol-placement": "line", "symbol-spacing": 280 },
@@ -55,7 +55,7 @@ const listLabels = (palette) => [
 	{
 		id: "district-labels",
 		sourceLayer: "districts",
-		maxzoom: 13,
+		maxzoom: 12.5,
 		size: interpolateByZoom({ 9: 10, 12: 14 }),
 		color: palette.districtLabel,
 		layout: { "text-letter-spacing": 0.04 },

@@ -6,7 +6,7 @@ import {
 } from "./layerBuilders.js";
 
 /** From this zoom, a station is a row of numbered badges instead of a dot. */
-const BADGE_ZOOM = 13;
+const BADGE_ZOOM = 12.5;
 const BADGE_RADIUS = 7;
 const BADGE_SPACING = 15;
 const BADGE_TEXT_SIZE = 10;
@@ -93,7 +93,13 @@ export const createStationLayers = (palette, nameExpression) => [
 			haloColor: palette.halo,
 			layout: {
 				"text-variable-anchor": ["top", "bottom"],
-				"text-radial-offset": ["step", ["zoom"], 0.6, BADGE_ZOOM, 0.9],
+				"text-radial-offset": [
+					"step",
+					["zoom"],
+					0.6,
+					Math.floor(BADGE_ZOOM),
+					0.9,
+				],
 				"text-max-width": 9,
 				// A transfer station keeps its label when two collide.
 				"symbol-sort-key": ["*", -1, ["get", "lineCount"]],
