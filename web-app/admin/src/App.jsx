@@ -8,6 +8,7 @@ import { ServicesContext } from "./context/ServicesContext.js";
 import { ToastProvider } from "./context/ToastContext.jsx";
 import { router } from "./router.js";
 
+// A transition would delay a filter control, whose value is in the URL.
 const App = ({ services }) => (
 	<ServicesContext value={services}>
 		<QueryClientProvider client={queryClient}>

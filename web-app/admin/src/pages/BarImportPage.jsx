@@ -3,6 +3,7 @@ import { useMutation } from "@tanstack/react-query";
 import { Fragment, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { IoDownloadOutline } from "react-icons/io5";
+import ColumnGuide from "../components/barImport/ColumnGuide.jsx";
 import ImportCard from "../components/barImport/ImportCard.jsx";
 import ImportErrorsCard from "../components/barImport/ImportErrorsCard.jsx";
 import Button from "../components/common/Button.jsx";
@@ -92,6 +93,7 @@ const BarImportPage = () => {
 				{errors.length > 0 && <ImportErrorsCard errors={errors} />}
 				{bars.length > 0 && <ImportCard bars={bars} importBars={importBars} />}
 			</Fragment>
+			{bars.length === 0 && <ColumnGuide />}
 		</>
 	);
 };

@@ -1,6 +1,6 @@
 import { toRecord, toRecords } from "@hanjari/functions/domain/records";
-import { hashKey, keepPreviousData, useQuery } from "@tanstack/react-query";
-import { withTimeout } from "es-toolkit";
+import { useQuery } from "@tanstack/react-query";
+import { isEqual, withTimeout } from "es-toolkit";
 import {
 	doc,
 	getCountFromServer,
@@ -64,15 +64,19 @@ const readPage = async (source, cursor) => {
 
 /** Reads one page at a time, and starts at the first page when `queryKey` changes. */
 export const usePagedRecords = ({ queryKey, getSource }) => {
-	const queryHash = hashKey(queryKey);
-	const [paging, setPaging] = useState({ queryHash, cursors: [] });
-	const cursors = paging.queryHash === queryHash ? paging.cursors : [];
-	const cursor = cursors.at(-1);
+	const [cursors, setCursors] = useState([]);
+	const [cursorQueryKey, setCursorQueryKey] = useState(queryKey);
+	if (!isEqual(queryKey, cursorQueryKey)) {
+		setCursorQueryKey(queryKey);
+		setCursors([]);
+	}
 
+	const cursor = cursors.at(-1);
 	const { data, error, isPlaceholderData, refetch } = useServerRead({
 		queryKey: [...queryKey, { afterId: cursor?.id }],
 		readData: (firestore) => readPage(getSource(firestore), cursor),
-		placeholderData: keepPreviousData,
+		// Rows stay while the next ones load; an empty state would read as the result.
+		placeholderData: (page) => (page?.records.length > 0 ? page : undefined),
 	});
 
 	return {
@@ -82,9 +86,7 @@ export const usePagedRecords = ({ queryKey, getSource }) => {
 		refetch,
 		pageNumber: cursors.length + 1,
 		hasNextPage: Boolean(data?.nextCursor),
-		showNextPage: () =>
-			setPaging({ queryHash, cursors: [...cursors, data.nextCursor] }),
-		showPreviousPage: () =>
-			setPaging({ queryHash, cursors: cursors.slice(0, -1) }),
+		showNextPage: () => setCursors([...cursors, data.nextCursor]),
+		showPreviousPage: () => setCursors(cursors.slice(0, -1)),
 	};
 };

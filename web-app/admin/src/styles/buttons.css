@@ -25,7 +25,7 @@
 	}
 
 	&.secondary {
-		border-color: var(--border);
+		border-color: color-mix(in srgb, var(--outline) 50%, transparent);
 		background-color: var(--surface);
 		color: var(--on-surface);
 	}

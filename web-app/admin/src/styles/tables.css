@@ -82,6 +82,7 @@ tfoot {
 }
 
 .pagination {
+	margin-block: -12px;
 	display: flex;
 	align-items: center;
 	justify-content: center;

@@ -12,12 +12,14 @@ const PreviewTable = ({ rows, ...tableProps }) => {
 	return (
 		<>
 			<Table rows={pages[pageNumber - 1]} {...tableProps} />
-			<Pagination
-				pageNumber={pageNumber}
-				hasNextPage={pageNumber < pages.length}
-				onPrevious={() => setPageNumber(pageNumber - 1)}
-				onNext={() => setPageNumber(pageNumber + 1)}
-			/>
+			{pages.length > 1 && (
+				<Pagination
+					pageNumber={pageNumber}
+					hasNextPage={pageNumber < pages.length}
+					onPrevious={() => setPageNumber(pageNumber - 1)}
+					onNext={() => setPageNumber(pageNumber + 1)}
+				/>
+			)}
 		</>
 	);
 };

@@ -20,6 +20,7 @@ const ClosedDatesCard = () => {
 	const canAddDate = isValidDate(newDate) && newDate >= today;
 
 	const addDate = () => {
+		if (!canAddDate) return;
 		setValue(union(closedDates, [newDate]).sort());
 		setNewDate("");
 	};
@@ -28,7 +29,12 @@ const ClosedDatesCard = () => {
 	const handleKeyDown = (event) => {
 		if (event.key !== "Enter") return;
 		event.preventDefault();
-		if (canAddDate) addDate();
+		addDate();
+	};
+
+	// So would a click on Save, if leaving the field and its button did not add it.
+	const handleBlur = ({ currentTarget, relatedTarget }) => {
+		if (!currentTarget.contains(relatedTarget)) addDate();
 	};
 
 	return (
@@ -36,7 +42,7 @@ const ClosedDatesCard = () => {
 			title={t("barForm.closedDates")}
 			description={t("barForm.closedDatesHint")}
 		>
-			<div className="row">
+			<div className="row" onBlur={handleBlur}>
 				<input
 					type="date"
 					aria-label={t("barForm.newClosedDate")}

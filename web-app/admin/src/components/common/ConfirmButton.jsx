@@ -25,6 +25,7 @@ const ConfirmButton = ({
 
 	const runMutation = async () => {
 		const [error] = await attemptAsync(() => mutation.mutateAsync(variables));
+		// A dialog that was closed while waiting reopens to show the failure.
 		setIsOpen(Boolean(error));
 		if (!error) showToast(successMessage);
 	};

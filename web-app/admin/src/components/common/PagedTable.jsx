@@ -10,13 +10,15 @@ const PagedTable = ({ query, empty, ...tableProps }) => (
 				<Table rows={rows} isBusy={query.isPlaceholderData} {...tableProps} />
 			)}
 		</QueryContent>
-		<Pagination
-			pageNumber={query.pageNumber}
-			hasNextPage={query.hasNextPage}
-			isBusy={query.isPlaceholderData}
-			onPrevious={query.showPreviousPage}
-			onNext={query.showNextPage}
-		/>
+		{(query.data?.length > 0 || query.pageNumber > 1) && (
+			<Pagination
+				pageNumber={query.pageNumber}
+				hasNextPage={query.hasNextPage}
+				isBusy={query.isPlaceholderData}
+				onPrevious={query.showPreviousPage}
+				onNext={query.showNextPage}
+			/>
+		)}
 	</>
 );
 

@@ -10,8 +10,6 @@ const Pagination = ({
 	onNext,
 }) => {
 	const { t } = useTranslation();
-	if (pageNumber === 1 && !hasNextPage && !isBusy) return null;
-
 	return (
 		<nav className="pagination" aria-label={t("common.pages")}>
 			<IconButton
