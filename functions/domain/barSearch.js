@@ -79,5 +79,3 @@ export const searchBarsByName = (bars, text) => {
 		.slice(0, MAX_RESULT_COUNT)
 		.map(({ item }) => item.bar);
 };
-
-export { listSearchKeys } from "./substringIndex.js";

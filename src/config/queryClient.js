@@ -23,8 +23,17 @@ export const queryClient = new QueryClient({
 	}),
 });
 
+// multiGet would lose every row to one that cannot be read. The persister removes a null row.
+const readStoredEntries = async () =>
+	Promise.all(
+		(await AsyncStorage.getAllKeys()).map(async (key) => [
+			key,
+			await AsyncStorage.getItem(key).catch(() => null),
+		]),
+	);
+
 /** Stores each query under its own key, since Android limits a row to about 2 MB. */
-export const queryPersister = createQueryPersister({
+const queryPersister = createQueryPersister({
 	prefix: `${ACCOUNT_STORAGE_PREFIX}query`,
 	maxAge: MAX_CACHE_AGE_MS,
 	serialize: superjson.stringify,
@@ -33,11 +42,24 @@ export const queryPersister = createQueryPersister({
 		getItem: AsyncStorage.getItem,
 		setItem: AsyncStorage.setItem,
 		removeItem: AsyncStorage.removeItem,
-		entries: async () => AsyncStorage.multiGet(await AsyncStorage.getAllKeys()),
+		entries: readStoredEntries,
 	},
 });
 
+// The app works without its offline cache, so a storage failure is only logged.
+const logStorageError = (error) =>
+	console.warn("The offline cache failed:", error);
+
+export const restoreOfflineCache = () =>
+	queryPersister.restoreQueries(queryClient).catch(logStorageError);
+
+const persistedDataByQuery = new WeakMap();
+
 queryClient.getQueryCache().subscribe(({ query, action }) => {
-	if (action?.type === "success" && query.meta?.isPersisted)
-		queryPersister.persistQuery(query);
+	if (action?.type !== "success" || !query.meta?.isPersisted) return;
+	// Each reconnection confirms every shard, and would rewrite the whole catalog.
+	if (persistedDataByQuery.get(query) === query.state.data) return;
+
+	persistedDataByQuery.set(query, query.state.data);
+	queryPersister.persistQuery(query).catch(logStorageError);
 });

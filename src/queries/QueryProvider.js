@@ -1,6 +1,6 @@
 import { QueryClientProvider } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
-import { queryClient, queryPersister } from "../config/queryClient";
+import { queryClient, restoreOfflineCache } from "../config/queryClient";
 import { useConnectionSync } from "./connection";
 
 /** Renders `children` once the offline cache has been read. */
@@ -9,9 +9,7 @@ const QueryProvider = ({ children }) => {
 	useConnectionSync();
 
 	useEffect(() => {
-		queryPersister
-			.restoreQueries(queryClient)
-			.finally(() => setIsRestored(true));
+		restoreOfflineCache().then(() => setIsRestored(true));
 	}, []);
 
 	return (

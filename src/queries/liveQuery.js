@@ -1,10 +1,11 @@
 import { toRecord, toRecords } from "@hanjari/functions/domain/records";
-import { keepPreviousData, useQuery } from "@tanstack/react-query";
-import { limit, onSnapshot, query } from "firebase/firestore";
-import { useState } from "react";
+import { hashKey, useQueries, useQuery } from "@tanstack/react-query";
+import { compact } from "es-toolkit";
+import { doc, limit, onSnapshot, query } from "firebase/firestore";
 import { queryClient } from "../config/queryClient";
 import { useServices } from "../context/ServicesContext";
 import { createUnreachableError } from "../utils/errors";
+import { usePageCount } from "./pageCount";
 
 // A live query is a react-query entry that one Firestore listener keeps current
 // for as long as a component observes it.
@@ -26,7 +27,7 @@ queryClient.getQueryCache().subscribe(({ type, query: cacheEntry }) => {
 /** Resolves with the server's first snapshot, and writes later ones to the cache. */
 const openListener = (queryKey, source, signal) =>
 	new Promise((resolve, reject) => {
-		const cacheEntry = queryClient.getQueryCache().find({ queryKey });
+		const cacheEntry = queryClient.getQueryCache().get(hashKey(queryKey));
 		// The listener outlives this timeout, so a late snapshot clears the error.
 		const timer = setTimeout(
 			() => reject(createUnreachableError(`queryKey=${queryKey}`)),
@@ -82,6 +83,34 @@ export const createLiveQueryOptions = (
 export const useLiveQuery = (options) =>
 	useQuery(createLiveQueryOptions(useServices().firestore, options));
 
+const combineDocumentQueries = (documentQueries) => {
+	const records = documentQueries.map(({ data }) => data);
+	return {
+		data: records.includes(undefined) ? undefined : compact(records),
+		error: documentQueries.find(({ error }) => error)?.error ?? null,
+	};
+};
+
+/** Refetches the observed queries whose key starts with `collectionName`. */
+export const refetchCollection = (collectionName) =>
+	queryClient.refetchQueries({ queryKey: [collectionName], type: "active" });
+
+/** One live query per id. The data is the records that exist, once all have answered. */
+export const useLiveDocuments = (collectionName, documentIds, options) => {
+	const { firestore } = useServices();
+	const { data, error } = useQueries({
+		queries: documentIds.map((documentId) =>
+			createLiveQueryOptions(firestore, {
+				queryKey: [collectionName, documentId],
+				getSource: () => doc(firestore, collectionName, documentId),
+				...options,
+			}),
+		),
+		combine: combineDocumentQueries,
+	});
+	return { data, error, refetch: () => refetchCollection(collectionName) };
+};
+
 /** A live query that grows by a page on each `fetchNextPage`. Only the first page is persisted. */
 export const usePagedLiveQuery = ({
 	queryKey,
@@ -89,19 +118,26 @@ export const usePagedLiveQuery = ({
 	isPersisted,
 	...options
 }) => {
-	const [rowLimit, setRowLimit] = useState(PAGE_SIZE);
-	const isFirstPage = rowLimit === PAGE_SIZE;
-	const { data, error, isPaused, isPlaceholderData, refetch } = useLiveQuery({
-		queryKey: [...queryKey, { rowLimit }],
+	const { pageCount, addPage } = usePageCount(hashKey(queryKey));
+	const rowLimit = pageCount * PAGE_SIZE;
+	const isFirstPage = pageCount === 1;
+	const getPageKey = (pageRowLimit) => [
+		...queryKey,
+		{ rowLimit: pageRowLimit },
+	];
+	const { data, error, isPaused, isFetching, refetch } = useLiveQuery({
+		queryKey: getPageKey(rowLimit),
 		getSource: (firestore) => query(getSource(firestore), limit(rowLimit)),
 		isPersisted: isPersisted && isFirstPage,
-		placeholderData: isFirstPage ? undefined : keepPreviousData,
+		// Unlike placeholder data, these rows stay if the next page fails.
+		initialData: () =>
+			queryClient.getQueryData(getPageKey(rowLimit - PAGE_SIZE)),
 		...options,
 	});
 
 	const hasNextPage = data?.length === rowLimit;
 	const fetchNextPage = () => {
-		if (hasNextPage) setRowLimit(rowLimit + PAGE_SIZE);
+		if (hasNextPage) addPage();
 	};
 	return {
 		data,
@@ -110,6 +146,6 @@ export const usePagedLiveQuery = ({
 		refetch,
 		hasNextPage,
 		fetchNextPage,
-		isFetchingNextPage: isPlaceholderData && !isPaused,
+		isFetchingNextPage: isFetching && !isFirstPage,
 	};
 };

@@ -1,24 +1,9 @@
 import { MINUTE_MS } from "@hanjari/functions/domain/seoulTime";
-import { collection, documentId, query, where } from "firebase/firestore";
-import { queryClient } from "../config/queryClient";
-import { useLiveQuery } from "./liveQuery";
+import { refetchCollection, useLiveDocuments } from "./liveQuery";
 
-/** Returns the seat days that exist among `seatDayIds`, of which Firestore allows 1 to 30. */
+/** The data is the seat days that exist among `seatDayIds`. */
 export const useSeatDays = (seatDayIds) =>
-	useLiveQuery({
-		queryKey: ["seatAvailability", seatDayIds],
-		getSource: (firestore) =>
-			query(
-				collection(firestore, "seatAvailability"),
-				where(documentId(), "in", seatDayIds),
-			),
-		enabled: seatDayIds.length > 0,
-		// Every filter and page has its own key, and unobserved seat counts go stale.
-		gcTime: MINUTE_MS,
-	});
+	// Seat counts go stale soon after their listener closes.
+	useLiveDocuments("seatAvailability", seatDayIds, { gcTime: MINUTE_MS });
 
-export const refetchSeatDays = () =>
-	queryClient.refetchQueries({
-		queryKey: ["seatAvailability"],
-		type: "active",
-	});
+export const refetchSeatDays = () => refetchCollection("seatAvailability");

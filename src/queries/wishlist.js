@@ -24,11 +24,9 @@ export const useWishlistEntries = (options) => {
 	});
 };
 
-// The rules deny the deletion of a missing entry, which a retry would attempt.
-const deleteDocumentOnce = (firestore, path) =>
+const deleteDocument = (firestore, path) =>
 	runClientTransaction(firestore, async (transaction) => {
-		const snapshot = await transaction.get(doc(firestore, path));
-		if (snapshot.exists()) transaction.delete(snapshot.ref);
+		transaction.delete(doc(firestore, path));
 	});
 
 /** `isSaved` shows a change at once, and reverts if its write fails. */
@@ -47,7 +45,7 @@ export const useWishlistToggle = (barId) => {
 		mutationFn: (shouldSave) =>
 			shouldSave
 				? createDocumentOnce(firestore, path, { userId, barId })
-				: deleteDocumentOnce(firestore, path),
+				: deleteDocument(firestore, path),
 		// The listener reports a transaction later than its commit, and the heart would flicker.
 		onSuccess: (_result, shouldSave) =>
 			queryClient.setQueryData(getQueryKey(userId), (entries) => {

@@ -1,12 +1,8 @@
-import {
-	BAR_PAGE_SIZE,
-	listPageSeatDayIds,
-} from "@hanjari/functions/domain/barList";
+import { BAR_PAGE_SIZE } from "@hanjari/functions/domain/barList";
 import { MINUTE_MS } from "@hanjari/functions/domain/seoulTime";
 import { SLOT_MINUTES } from "@hanjari/functions/domain/slots";
 import { useScrollToTop } from "@react-navigation/native";
-import { chunk } from "es-toolkit";
-import { useEffect, useMemo, useRef } from "react";
+import { useEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import { useNow } from "../../queries/clock";
 import { usePageCount } from "../../queries/pageCount";
@@ -18,7 +14,7 @@ import QueryList from "../common/QueryList";
 import { useCardPhotoSize } from "./BarCard";
 import BarListItem from "./BarListItem";
 
-// In screen heights. A card that leaves this window releases its page's listener.
+// In screen heights. A card that leaves this window closes its seat listeners.
 const WINDOW_SIZE = 7;
 
 const BarListSkeleton = () => (
@@ -42,18 +38,7 @@ const BarList = ({
 	const now = useNow(SLOT_MINUTES * MINUTE_MS);
 	const { pageCount, addPage } = usePageCount(listKey);
 	const { data: bars } = query;
-
-	const visibleBars = useMemo(
-		() => bars?.slice(0, pageCount * BAR_PAGE_SIZE) ?? [],
-		[bars, pageCount],
-	);
-	const seatDayIdsByPage = useMemo(
-		() =>
-			chunk(visibleBars, BAR_PAGE_SIZE).map((pageBars) =>
-				listPageSeatDayIds(pageBars, now),
-			),
-		[visibleBars, now],
-	);
+	const visibleBars = bars?.slice(0, pageCount * BAR_PAGE_SIZE) ?? [];
 
 	useScrollToTop(listRef);
 	useEffect(() => {
@@ -73,13 +58,8 @@ const BarList = ({
 			ref={listRef}
 			testID="bar-list"
 			query={pagedQuery}
-			renderItem={({ item, index }) => (
-				<BarListItem
-					bar={item}
-					pageSeatDayIds={seatDayIdsByPage[Math.floor(index / BAR_PAGE_SIZE)]}
-					now={now}
-					isCityWide={isCityWide}
-				/>
+			renderItem={({ item }) => (
+				<BarListItem bar={item} now={now} isCityWide={isCityWide} />
 			)}
 			emptyState={
 				bars ? (
