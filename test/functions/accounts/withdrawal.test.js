@@ -97,13 +97,14 @@ test.each(["wishlistEntries", "pushTokens", "seatAlerts", "notifications"])(
 	},
 );
 
-describe("after a paid and reviewed visit", () => {
+describe("with a paid, reviewed visit and a future reservation", () => {
 	beforeEach(async () => {
 		const session = await server.seedVisit();
 		await server.payOrder();
 		await server.callAs(GUEST, "closeTableSession", {
 			reservationId: session.id,
 		});
+		await server.seedReservation(GUEST, BAR);
 		const { publicReviewId } = await server.submitReview();
 		await server.callAs(OWNER, "reportReview", {
 			publicReviewId,
