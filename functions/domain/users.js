@@ -1,3 +1,4 @@
+import { pick } from "es-toolkit";
 import { canCancelFreely } from "./deadlines.js";
 import { ReservationStatus, Role, UserStatus } from "./enums.js";
 import { DomainError, ErrorCode } from "./errors.js";
@@ -11,22 +12,18 @@ export const displayNameSchema = createTextSchema({
 	maxLength: MAX_DISPLAY_NAME_LENGTH,
 });
 
+const PROFILE_FIELD_NAMES = [
+	"provider",
+	"providerSubject",
+	"displayName",
+	"birthDate",
+	"language",
+	"memberCode",
+];
+
 /** Returns the fields of a new `users` document. */
-export const createUserFields = ({
-	provider,
-	providerSubject,
-	displayName,
-	birthDate,
-	language,
-	memberCode,
-	now,
-}) => ({
-	provider,
-	providerSubject,
-	displayName,
-	birthDate,
-	language,
-	memberCode,
+export const createUserFields = ({ now, ...profile }) => ({
+	...pick(profile, PROFILE_FIELD_NAMES),
 	role: Role.GUEST,
 	barId: null,
 	status: UserStatus.ACTIVE,
