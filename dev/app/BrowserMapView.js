@@ -135,8 +135,9 @@ const BrowserMapView = ({
 		map?.setStyle(createStyle({ isDark, language, overlay, overlayLayers }));
 	}, [map, isDark, language, overlay, overlayLayers]);
 
+	// A new window width brings a new camera before maplibre-gl has noticed the new size.
 	useEffect(() => {
-		map?.easeTo(camera);
+		map?.resize().easeTo(camera);
 	}, [map, camera]);
 
 	return (

@@ -69,6 +69,7 @@ const createPinLayers = (colors, { kind, radius, color, strokeColor }) => [
 			"text-anchor": "top",
 			"text-offset": [0, (radius + PIN_LABEL_GAP) / PIN_LABEL_SIZE],
 			"text-max-width": 9,
+			"text-padding": 0,
 		},
 	}),
 	createCircleLayer({

@@ -1,0 +1,32 @@
+import QueryFallback from "../../components/common/QueryFallback";
+import Screen from "../../components/common/Screen";
+import MapContent from "../../components/guest/MapContent";
+import MapHeader from "../../components/guest/MapHeader";
+import MapSkeleton from "../../components/guest/MapSkeleton";
+import NoBarsState from "../../components/guest/NoBarsState";
+import {
+	useBarFilter,
+	useFilteredBars,
+} from "../../context/guest/BarFilterContext";
+
+const MapBody = ({ barsQuery }) => {
+	const { station } = useBarFilter();
+	if (!barsQuery.data)
+		return <QueryFallback query={barsQuery} skeleton={<MapSkeleton />} />;
+	if (!station) return <NoBarsState />;
+	return <MapContent bars={barsQuery.data} />;
+};
+
+const MapScreen = () => {
+	const barsQuery = useFilteredBars();
+	return (
+		<Screen
+			header={<MapHeader barCount={barsQuery.data?.length} />}
+			background="surface"
+		>
+			<MapBody barsQuery={barsQuery} />
+		</Screen>
+	);
+};
+
+export default MapScreen;
