@@ -106,6 +106,9 @@ export const openPhone = async (browser, backend) => {
 				),
 			);
 			await delay(ANIMATION_MS);
+			await page
+				.locator('[data-testid="map-view"][aria-busy="true"]')
+				.waitFor({ state: "detached" });
 			await page.screenshot({
 				path: `screenshots/${name}.${variant.name}.png`,
 			});
