@@ -69,8 +69,9 @@ export const useEndSession = () => {
 };
 
 const clearAccountData = async () => {
-	queryClient.removeQueries({ type: "inactive" });
 	const storageKeys = await AsyncStorage.getAllKeys();
+	// After an await, so that the account's last observers have left their queries.
+	queryClient.removeQueries({ type: "inactive" });
 	await AsyncStorage.multiRemove(
 		storageKeys.filter((key) => key.startsWith(ACCOUNT_STORAGE_PREFIX)),
 	);

@@ -4,7 +4,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { focusManager } from "@tanstack/react-query";
 import {
 	act,
-	cleanup,
+	cleanupAsync,
 	configure,
 	render,
 	waitFor,
@@ -76,8 +76,8 @@ export const setUpApp = () => {
 		/** Renders the app with whatever session and storage the phone has. */
 		launchApp: () => render(<App services={app.services} />),
 		/** Ends the process: AsyncStorage and the session stay, and memory is lost. */
-		quitApp: () => {
-			cleanup();
+		quitApp: async () => {
+			await cleanupAsync();
 			queryClient.clear();
 		},
 		/** Signs in as `user`, launches the app and opens `routeName` if one is given. */
@@ -123,7 +123,7 @@ export const setUpApp = () => {
 		app.services = createServices(app.chooseAccount);
 	});
 	afterEach(async () => {
-		app.quitApp();
+		await app.quitApp();
 		await deleteApp(app.services.auth.app);
 	});
 
