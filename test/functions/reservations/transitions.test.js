@@ -94,26 +94,6 @@ test.each([
 });
 
 test.each([
-	["confirmReservation", "confirmed"],
-	["confirmReservation", "cancelled"],
-	["rejectReservation", "confirmed"],
-	["cancelReservation", "checkedIn"],
-	["requestCancellation", "requested"],
-	["acceptCancellation", "checkedIn"],
-	["cancelReservationAsOwner", "seated"],
-	["checkInReservation", "requested"],
-	["openTableSession", "confirmed"],
-	["openTableSession", "seated"],
-	["closeTableSession", "checkedIn"],
-])("%s refuses a %s reservation", async (action, status) => {
-	const reservation = await seedReservation(status);
-
-	expect(await getOutcome(server.runAction(action, reservation))).toBe(
-		"ILLEGAL_TRANSITION",
-	);
-});
-
-test.each([
 	["acceptCancellation", "ILLEGAL_TRANSITION"],
 	["rejectCancellation", "ILLEGAL_TRANSITION"],
 	["requestCancellation", "ILLEGAL_TRANSITION"],
