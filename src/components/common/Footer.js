@@ -23,6 +23,8 @@ const createStyles = (colors) =>
 			gap: SPACING.sm,
 			paddingHorizontal: SPACING.gutter,
 			paddingTop: SPACING.md,
+			borderTopWidth: StyleSheet.hairlineWidth,
+			borderColor: colors.border,
 			backgroundColor: colors.surface,
 			boxShadow: `0 -2px 10px ${colors.shadow}`,
 		},

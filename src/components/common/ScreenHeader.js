@@ -22,6 +22,7 @@ const ScreenHeader = ({ title, action }) => {
 				role="heading"
 				align="center"
 				numberOfLines={1}
+				ellipsizeMode="middle"
 				style={styles.title}
 			>
 				{title}
