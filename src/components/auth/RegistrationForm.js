@@ -1,22 +1,19 @@
 import { parseBirthDate } from "@hanjari/functions/domain/age";
-import { displayNameSchema } from "@hanjari/functions/domain/users";
 import { useFormik } from "formik";
 import { useTranslation } from "react-i18next";
-import { object } from "yup";
 import { useNow } from "../../queries/clock";
-import { getErrorMessage } from "../../utils/errors";
 import { formatDate } from "../../utils/formatters";
-import { getFormErrors } from "../../utils/formValidation";
 import AppText from "../common/AppText";
 import Button from "../common/Button";
+import DisplayNameField, {
+	getDisplayNameErrors,
+} from "../common/DisplayNameField";
+import ErrorNotice from "../common/ErrorNotice";
 import FormContent from "../common/FormContent";
 import FormField from "../common/FormField";
 import Illustration from "../common/Illustration";
-import Notice from "../common/Notice";
 import Stack from "../common/Stack";
 import ConsentList, { hasFullConsent } from "./ConsentList";
-
-const nameSchema = object({ displayName: displayNameSchema });
 
 /** `registration` is the useRegisterAccount mutation. */
 const RegistrationForm = ({ initialDisplayName, registration }) => {
@@ -29,7 +26,7 @@ const RegistrationForm = ({ initialDisplayName, registration }) => {
 			acceptedNames: [],
 		},
 		validate: (values) => {
-			const errors = getFormErrors(nameSchema, values);
+			const errors = getDisplayNameErrors(values);
 			if (!parseBirthDate(values.birthDate, now))
 				errors.birthDate = t("ageGate.birthDateInvalid");
 			return errors;
@@ -47,13 +44,7 @@ const RegistrationForm = ({ initialDisplayName, registration }) => {
 	const hasConsented = hasFullConsent(form.values.acceptedNames);
 	const footer = (
 		<>
-			{registration.error && (
-				<Notice
-					tone="error"
-					icon="alert-circle"
-					title={getErrorMessage(registration.error)}
-				/>
-			)}
+			<ErrorNotice error={registration.error} />
 			<Button
 				label={t(hasConsented ? "ageGate.submit" : "ageGate.consentRequired")}
 				disabled={!hasConsented}
@@ -72,13 +63,7 @@ const RegistrationForm = ({ initialDisplayName, registration }) => {
 				</AppText>
 				<AppText color="onSurfaceVariant">{t("ageGate.message")}</AppText>
 			</Stack>
-			<FormField
-				form={form}
-				name="displayName"
-				label={t("ageGate.name")}
-				hint={t("ageGate.nameHint")}
-				autoComplete="name"
-			/>
+			<DisplayNameField form={form} />
 			<FormField
 				form={form}
 				name="birthDate"
