@@ -30,12 +30,8 @@ const formatPriceBand = (t, priceKrw) => {
 		: t("barCard.priceBand", { bandIndex });
 };
 
-const formatLocation = (bar, station) => {
-	if (station) {
-		return `${formatStationName(station)} ${formatDistance(getDistanceMeters(station, bar))}`;
-	}
-	return "distanceMeters" in bar ? formatDistance(bar.distanceMeters) : null;
-};
+const formatStationDistance = (station, bar) =>
+	`${formatStationName(station)} ${formatDistance(getDistanceMeters(station, bar))}`;
 
 /**
  * With `station`, the card names it and gives the distance from it in place of
@@ -48,7 +44,7 @@ const BarCard = ({ bar, station, freeSlots }) => {
 	const openBar = () => navigation.navigate("BarDetail", { barId: bar.id });
 	const facts = [
 		t(`foodTypes.${bar.foodType}`),
-		formatLocation(bar, station),
+		!station && "distanceMeters" in bar && formatDistance(bar.distanceMeters),
 		formatPriceBand(t, bar.priceBand),
 	];
 
@@ -72,7 +68,12 @@ const BarCard = ({ bar, station, freeSlots }) => {
 							{compact(facts).join(" · ")}
 						</AppText>
 					</Row>
-					<Row gap="xs" isWrapping>
+					{station && (
+						<AppText variant="caption" color="onSurfaceVariant">
+							{formatStationDistance(station, bar)}
+						</AppText>
+					)}
+					<Row gap="xs" isWrapping style={styles.badges}>
 						<OpenStateBadge bar={bar} />
 						<Badge label={t(`moods.${bar.mood}`)} />
 					</Row>
@@ -95,7 +96,8 @@ const styles = StyleSheet.create({
 	details: { justifyContent: "space-between" },
 	summary: { gap: 2 },
 	name: { marginRight: SPACING.xl + SPACING.xs },
-	facts: { columnGap: SPACING.xs, marginBottom: 2 },
+	facts: { columnGap: SPACING.xs },
+	badges: { marginTop: 2 },
 	heart: { position: "absolute", top: 0, right: 0 },
 });
 

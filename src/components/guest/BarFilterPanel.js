@@ -58,7 +58,7 @@ const createStyles = (colors) =>
 		panel: {
 			marginHorizontal: -SPACING.gutter,
 			paddingHorizontal: SPACING.gutter,
-			paddingTop: SPACING.xs,
+			paddingTop: SPACING.sm,
 			paddingBottom: SPACING.md,
 			backgroundColor: colors.surface,
 		},

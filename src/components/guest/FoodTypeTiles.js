@@ -39,7 +39,7 @@ const FoodTypeTiles = () => {
 							/>
 						</View>
 						<AppText
-							variant={isSelected ? "captionStrong" : "caption"}
+							variant={isSelected ? "smallStrong" : "small"}
 							color={isSelected ? "primary" : "onSurface"}
 							numberOfLines={1}
 							adjustsFontSizeToFit

@@ -35,15 +35,22 @@ const FreeSlotRow = ({ bar, freeSlots }) => {
 		);
 	}
 
+	if (freeSlots.length === 0) {
+		return (
+			<AppText
+				variant="caption"
+				color="onSurfaceVariant"
+				style={styles.message}
+			>
+				{bar.isAcceptingRequests
+					? t("barCard.noFreeSlots")
+					: t("barCard.requestsPaused")}
+			</AppText>
+		);
+	}
+
 	return (
 		<Row isWrapping style={styles.row}>
-			{freeSlots.length === 0 && (
-				<AppText variant="caption" color="onSurfaceVariant">
-					{bar.isAcceptingRequests
-						? t("barCard.noFreeSlots")
-						: t("barCard.requestsPaused")}
-				</AppText>
-			)}
 			{freeSlots.map((slot) => (
 				<Touchable
 					key={slot.getTime()}
@@ -72,7 +79,8 @@ const FreeSlotRow = ({ bar, freeSlots }) => {
 const createStyles = (colors) =>
 	StyleSheet.create({
 		// The padding keeps each hit slop inside its parent, where touches reach it.
-		row: { minHeight: 44, gap: 6, paddingVertical: 6, marginBottom: -6 },
+		row: { gap: 6, paddingVertical: 6, marginBottom: -6 },
+		message: { marginTop: SPACING.sm, marginBottom: SPACING.xs },
 		cell: { flexGrow: 1, maxWidth: 64 },
 		slot: {
 			minWidth: SLOT_WIDTH,

@@ -1,10 +1,13 @@
 import { StyleSheet } from "react-native";
 import { useBarFilter } from "../../context/guest/BarFilterContext";
+import { formatStationName } from "../../utils/formatters";
 import { SPACING } from "../../utils/styles/theme";
 import Row from "../common/Row";
 import Skeleton from "../common/Skeleton";
 import NotificationButton from "./NotificationButton";
 import StationChip from "./StationChip";
+
+const MAX_HEADLINE_LENGTH = 17;
 
 const HomeHeader = () => {
 	const { station } = useBarFilter();
@@ -12,7 +15,14 @@ const HomeHeader = () => {
 	return (
 		<Row gap="sm" style={styles.header}>
 			{station ? (
-				<StationChip station={station} variant="headline" />
+				<StationChip
+					station={station}
+					variant={
+						formatStationName(station).length > MAX_HEADLINE_LENGTH
+							? "subtitle"
+							: "headline"
+					}
+				/>
 			) : (
 				<Skeleton width={160} height={26} />
 			)}
@@ -23,7 +33,7 @@ const HomeHeader = () => {
 
 const styles = StyleSheet.create({
 	header: {
-		minHeight: 52,
+		minHeight: 48,
 		justifyContent: "space-between",
 		paddingLeft: SPACING.gutter,
 		paddingRight: SPACING.sm,

@@ -10,7 +10,7 @@ import Badge from "../common/Badge";
 const TONE_BY_STATUS = {
 	[OpenStatus.OPEN]: "success",
 	[OpenStatus.OPENING_SOON]: "warning",
-	[OpenStatus.OPENS_LATER]: "primary",
+	[OpenStatus.OPENS_LATER]: "neutral",
 	[OpenStatus.CLOSED]: "neutral",
 	[OpenStatus.CLOSED_TODAY]: "error",
 };

@@ -5,19 +5,26 @@ import {
 import Slider from "@react-native-community/slider";
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { useBarFilter } from "../../context/guest/BarFilterContext";
 import { formatDistance } from "../../utils/formatters";
-import { MIN_TARGET_SIZE, useColors } from "../../utils/styles/theme";
+import {
+	MAX_FONT_SCALE,
+	MIN_TARGET_SIZE,
+	useColors,
+} from "../../utils/styles/theme";
 import AppText from "../common/AppText";
 import Row from "../common/Row";
 
 const STEP_METERS = 500;
+// A label that changed width would move the track under the finger.
+const LABEL_WIDTH = 88;
 
 /** A drag changes only the label. The filter follows when the thumb is released. */
 const RadiusSlider = () => {
 	const { t } = useTranslation();
 	const colors = useColors();
+	const { fontScale } = useWindowDimensions();
 	const { radiusMeters, setRadiusMeters } = useBarFilter();
 	const [draggedMeters, setDraggedMeters] = useState(null);
 	const isDragging = useRef(false);
@@ -41,7 +48,11 @@ const RadiusSlider = () => {
 
 	return (
 		<Row>
-			<AppText variant="captionStrong" aria-live="polite" style={styles.label}>
+			<AppText
+				variant="captionStrong"
+				aria-live="polite"
+				style={{ width: LABEL_WIDTH * Math.min(fontScale, MAX_FONT_SCALE) }}
+			>
 				{label}
 			</AppText>
 			<Slider
@@ -65,8 +76,6 @@ const RadiusSlider = () => {
 };
 
 const styles = StyleSheet.create({
-	// A label that changed width would move the track under the finger.
-	label: { width: 88 },
 	slider: { flex: 1, height: MIN_TARGET_SIZE },
 });
 

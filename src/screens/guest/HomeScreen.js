@@ -55,7 +55,7 @@ const HomeScreen = () => {
 				style={styles.list}
 				contentContainerStyle={styles.content}
 			/>
-			<MapToggleButton />
+			{bars?.length > 0 && <MapToggleButton />}
 		</Screen>
 	);
 };

@@ -7,6 +7,7 @@ import Screen from "../../components/common/Screen";
 import ScreenHeader from "../../components/common/ScreenHeader";
 import SearchInput from "../../components/guest/SearchInput";
 import StationList from "../../components/guest/StationList";
+import StationListSkeleton from "../../components/guest/StationListSkeleton";
 import { useBarFilter } from "../../context/guest/BarFilterContext";
 import { useRecentStations } from "../../queries/recentStations";
 import { useStations } from "../../queries/stations";
@@ -59,7 +60,10 @@ const StationPickerScreen = ({ navigation, route }) => {
 						onSelect={selectStation}
 					/>
 				) : (
-					<QueryFallback query={stationsQuery} />
+					<QueryFallback
+						query={stationsQuery}
+						skeleton={<StationListSkeleton />}
+					/>
 				)}
 			</KeyboardAvoidingView>
 		</Screen>
