@@ -1,0 +1,317 @@
+import { sortBy } from "es-toolkit";
+import sharp from "sharp";
+import { getEmulatorFunctionsUrl } from "../../dev/addresses.js";
+import { getDistanceMeters } from "../../functions/domain/distance.js";
+import { getPhotoUrl } from "../../functions/domain/photos.js";
+import { setUpBackOffice } from "../support/backOffice.js";
+import { getFridayTime } from "../support/time.js";
+
+const office = setUpBackOffice();
+
+const openBar = async (fields, subPath = "") => {
+	const bar = await office.seedBar(fields);
+	await office.openAsOperator(`/bars/${bar.id}${subPath}`);
+	return bar;
+};
+
+const getBar = ({ id }) => office.getRecord(`bars/${id}`);
+
+const saveForm = async () => {
+	await office.pressButton("Save");
+	await office.waitForText(/^Saved$/);
+};
+
+test("onboards and publishes a bar, which a guest then books", async () => {
+	const owner = await office.seedUser();
+	await office.adminAuth.createUser({ uid: owner.id });
+	const guest = await office.seedGuest();
+	await office.openAsOperator("/bars/new");
+
+	await office.page.getByLabel("Food type").selectOption("Korean");
+	await office.fillFields({
+		Name: "느린밤",
+		"Price per person (₩)": "25000",
+		Address: "서울 중구 을지로 12",
+		Latitude: "37.5657",
+		Longitude: "126.9912",
+		"Bookable seats": "6",
+	});
+	await office.pressButton("Save draft");
+	await office.followLink("Owners");
+	await office.pressButton("Assign an owner");
+	await office.fillFields({ "Member code": owner.memberCode.toLowerCase() });
+	await office.pressButton("Assign");
+	await office.pressButton("Publish");
+	await office.pressDialogButton("Publish");
+	const [{ id: barId }] = await office.waitForCatalogBars(1);
+	const reservationId = "reservation-1";
+	await office.callAs(guest, "requestReservation", {
+		reservationId,
+		barId,
+		startAtMs: getFridayTime("20:00").getTime(),
+		partySize: 1,
+	});
+	await office.callAs(
+		await office.getRecord(`users/${owner.id}`),
+		"confirmReservation",
+		{ reservationId },
+	);
+
+	expect(await office.listRecords("reservations")).toMatchObject([
+		{ barName: "느린밤", status: "confirmed" },
+	]);
+});
+
+describe("details", () => {
+	test("saves the mood and the solo facts", async () => {
+		const bar = await openBar();
+
+		await office.chooseOption("Social");
+		await office.fillFields({ "Counter seats": "5", "Cover charge (₩)": "" });
+		await office.page.getByLabel("Single portions").uncheck();
+		await saveForm();
+
+		expect(await getBar(bar)).toMatchObject({
+			mood: "social",
+			counterSeatCount: 5,
+			coverChargeKrw: null,
+			hasSinglePortions: false,
+		});
+	});
+
+	test("saves one day's hours for all open days", async () => {
+		const bar = await openBar();
+
+		await office.page.getByRole("checkbox", { name: "Sunday" }).uncheck();
+		await office.fillFields({ "Monday closes": "04:30" });
+		await office.pressButton("Copy Monday's hours to all open days");
+		await saveForm();
+
+		expect((await getBar(bar)).openingHours).toEqual(
+			[1, 2, 3, 4, 5, 6].map((weekday) => ({
+				weekday,
+				opens: "18:00",
+				closes: "04:30",
+			})),
+		);
+	});
+
+	test("keeps what others changed while the form was open", async () => {
+		const bar = await openBar();
+		await office.fillFields({ "Date to close": "2027-02-01" });
+		await office.pressButton("Add date");
+		await office.updateRecord(`bars/${bar.id}`, {
+			closedDates: ["2027-01-20"],
+			seats: 3,
+		});
+
+		await saveForm();
+
+		expect(await getBar(bar)).toMatchObject({
+			closedDates: ["2027-01-20", "2027-02-01"],
+			seats: 3,
+		});
+	});
+
+	test("saves a closed date that was typed but not added", async () => {
+		const bar = await openBar();
+		await office.fillFields({
+			Name: "별빛한잔",
+			"Date to close": "2027-02-01",
+		});
+
+		await saveForm();
+
+		expect((await getBar(bar)).closedDates).toEqual(["2027-02-01"]);
+	});
+
+	test("saves a coordinate that is typed key by key", async () => {
+		const bar = await openBar();
+
+		await office.page.getByLabel("Latitude").clear();
+		await office.page.keyboard.type("37.5005");
+		await saveForm();
+
+		expect((await getBar(bar)).lat).toBe(37.5005);
+	});
+
+	test("moves the bar 50 m on a click at the edge of the check-in circle", async () => {
+		const bar = await openBar();
+		await office.page.locator(".map").hover();
+		const { x, y, height } = await office.page
+			.locator(".check-in-circle")
+			.boundingBox();
+
+		await office.page.mouse.click(x, y + height / 2);
+		await saveForm();
+
+		expect(getDistanceMeters(bar, await getBar(bar))).toBeCloseTo(50, -1);
+	});
+
+	test("lists a reservation that new hours no longer cover", async () => {
+		const bar = await office.seedBar();
+		await office.seedReservation(await office.seedGuest(), bar, {
+			startAt: getFridayTime("18:30"),
+		});
+		await office.openAsOperator(`/bars/${bar.id}`);
+
+		await office.fillFields({ "Friday opens": "20:00" });
+
+		const conflicts = office.page.getByRole("list", {
+			name: "Affected reservations",
+		});
+		expect(await conflicts.innerText()).toMatch(/18:30.*Outside opening hours/);
+	});
+
+	test("keeps unsaved edits when the operator declines to leave", async () => {
+		await openBar();
+		await office.fillFields({ Name: "별빛한잔" });
+
+		await office.followLink("Menu");
+		await office.pressDialogButton("Stay");
+
+		expect(await office.page.getByLabel("Name").inputValue()).toBe("별빛한잔");
+	});
+
+	test("saves the same edits after a save failed offline", async () => {
+		const bar = await openBar();
+		await office.fillFields({ Name: "별빛한잔" });
+		await office.page.context().setOffline(true);
+		await office.pressButton("Save");
+		await office.waitForText("We couldn't reach the server");
+
+		await office.page.context().setOffline(false);
+		await saveForm();
+
+		expect((await getBar(bar)).name).toBe("별빛한잔");
+	});
+});
+
+describe("photos", () => {
+	test("resizes an upload, which is then served as immutable", async () => {
+		const bar = await openBar({}, "/photos");
+		const noise = { type: "gaussian", mean: 128, sigma: 80 };
+		const image = sharp({
+			create: {
+				width: 2000,
+				height: 1500,
+				channels: 3,
+				background: "black",
+				noise,
+			},
+		});
+
+		await office.chooseFiles({ "room.png": await image.png().toBuffer() });
+		await office.waitForText("Photos 1 / 10");
+
+		const [photoId] = (await getBar(bar)).photos;
+		const response = await office.page.request.get(
+			getPhotoUrl(getEmulatorFunctionsUrl(), photoId, "full"),
+		);
+		expect(response.headers()["cache-control"]).toContain("immutable");
+		expect(await sharp(await response.body()).metadata()).toMatchObject({
+			format: "jpeg",
+			width: 1440,
+			height: 1080,
+		});
+	});
+
+	test("reorders photos", async () => {
+		const bar = await openBar({ photoCount: 2 }, "/photos");
+
+		await office.pressButton("Move photo 2 earlier");
+		await office.page
+			.locator(`img[alt="photo 1"][src*="${bar.photos[1]}"]`)
+			.waitFor();
+
+		expect((await getBar(bar)).photos).toEqual(bar.photos.toReversed());
+	});
+
+	test("deletes a photo", async () => {
+		const bar = await openBar({ photoCount: 2 }, "/photos");
+
+		await office.pressButton("Delete photo 1");
+		await office.pressDialogButton("Delete");
+		await office.waitForText("Photos 1 / 10");
+
+		expect((await getBar(bar)).photos).toEqual([bar.photos[1]]);
+	});
+});
+
+describe("menu", () => {
+	const openMenu = async () => {
+		const bar = await office.seedBar();
+		await office.seedMenuItem(bar, { name: "Highball", order: 0 });
+		await office.seedMenuItem(bar, { name: "Sake", order: 1 });
+		await office.openAsOperator(`/bars/${bar.id}/menu`);
+	};
+
+	const listMenuItems = async () =>
+		sortBy(await office.listRecords("menuItems"), ["order"]);
+
+	test("adds an item", async () => {
+		await openMenu();
+
+		await office.pressButton("Add an item");
+		await office.fillFields({ "Item name": "Lager", "Price (₩)": "7000" });
+		await office.chooseOption("Beer");
+		await saveForm();
+
+		expect((await listMenuItems())[2]).toMatchObject({
+			name: "Lager",
+			priceKrw: 7000,
+			illustration: "beer",
+		});
+	});
+
+	test("keeps an item sold out that sold out during its edit", async () => {
+		await openMenu();
+		await office.pressButton("Edit Highball");
+		const [{ id }] = await listMenuItems();
+		await office.updateRecord(`menuItems/${id}`, { available: false });
+
+		await office.fillFields({ "Price (₩)": "9500" });
+		await saveForm();
+
+		expect((await listMenuItems())[0]).toMatchObject({
+			priceKrw: 9500,
+			available: false,
+		});
+	});
+
+	test("reorders items", async () => {
+		await openMenu();
+
+		await office.pressButton("Move Sake earlier");
+		await office.page.locator("tr:first-child", { hasText: "Sake" }).waitFor();
+
+		expect(await listMenuItems()).toMatchObject([
+			{ name: "Sake" },
+			{ name: "Highball" },
+		]);
+	});
+
+	test("deletes an item", async () => {
+		await openMenu();
+
+		await office.pressButton("Delete Highball");
+		await office.pressDialogButton("Delete");
+
+		expect(await office.waitForRows(1)).toEqual([
+			expect.stringContaining("Sake"),
+		]);
+	});
+});
+
+test("revokes an owner", async () => {
+	const bar = await office.seedBar();
+	const owner = await office.seedOwner(bar);
+	await office.adminAuth.createUser({ uid: owner.id });
+	await office.openAsOperator(`/bars/${bar.id}/owners`);
+
+	await office.pressButton("Revoke");
+	await office.pressDialogButton("Revoke");
+	await office.waitForText("No owner yet");
+
+	expect((await office.getRecord(`users/${owner.id}`)).role).toBe("guest");
+});
