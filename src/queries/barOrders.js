@@ -7,13 +7,8 @@ import { useCallable } from "./writes";
 /** Paid orders to serve, oldest first, including those of closed tables. */
 export const useUnservedOrders = () =>
 	useOwnBarRecords({
-		collectionName: "orders",
-		keyParts: ["unserved"],
-		constraints: [
-			where("status", "==", OrderStatus.PAID),
-			where("servedAt", "==", null),
-			orderBy("paidAt"),
-		],
+		collectionName: "unservedOrders",
+		constraints: [orderBy("paidAt")],
 	});
 
 /** The orders that took money, newest first. */

@@ -1,7 +1,6 @@
-import { ACTIVE_RESERVATION_STATUSES } from "@hanjari/functions/domain/enums";
 import { MINUTE_MS } from "@hanjari/functions/domain/seoulTime";
 import { useMutationState } from "@tanstack/react-query";
-import { orderBy, where } from "firebase/firestore";
+import { orderBy } from "firebase/firestore";
 import { useOwnBarRecords } from "./ownBar";
 import { useCallable } from "./writes";
 
@@ -10,12 +9,8 @@ const STAFF_CHECK_IN_KEY = ["staffCheckIn"];
 /** The bar's reservations that hold seats, soonest first. Every `select` shares one listener. */
 export const useBarReservations = (select) =>
 	useOwnBarRecords({
-		collectionName: "reservations",
-		keyParts: ["active"],
-		constraints: [
-			where("status", "in", ACTIVE_RESERVATION_STATUSES),
-			orderBy("startAt"),
-		],
+		collectionName: "activeReservations",
+		constraints: [orderBy("startAt")],
 		select,
 	});
 

@@ -20,7 +20,7 @@ export const useAssignedBar = () => {
 /** Returns live query options for the records of the owner's bar that meet `constraints`. */
 export const useOwnBarQueryOptions = ({
 	collectionName,
-	keyParts,
+	keyParts = [],
 	constraints,
 	select,
 }) => {
