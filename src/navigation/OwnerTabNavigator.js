@@ -88,7 +88,7 @@ const OwnerTabNavigator = () => {
 };
 
 const styles = StyleSheet.create({
-	badge: { fontFamily: FONTS.semiBold, fontSize: 11 },
+	badge: { end: -7, fontFamily: FONTS.semiBold, fontSize: 11 },
 });
 
 export default OwnerTabNavigator;

@@ -1,5 +1,7 @@
+import { OrderStatus } from "@hanjari/functions/domain/enums";
 import { isRefundable } from "@hanjari/functions/domain/ownerQueues";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { formatKrw, formatTime } from "../../utils/formatters";
 import AppText from "../common/AppText";
 import Button from "../common/Button";
@@ -17,6 +19,7 @@ import { useSelectedRecord } from "./useSelectedRecord";
 
 const ChargedOrderCard = ({ order, onRefund }) => {
 	const { t } = useTranslation();
+	const isRefunded = order.status === OrderStatus.REFUNDED;
 	return (
 		<Card>
 			<OrderHeading
@@ -36,7 +39,12 @@ const ChargedOrderCard = ({ order, onRefund }) => {
 					/>
 				)}
 				<Stack isFlexible>
-					<AppText variant="title" align="right">
+					<AppText
+						variant="title"
+						align="right"
+						color={isRefunded ? "onSurfaceVariant" : "onSurface"}
+						style={isRefunded && styles.refunded}
+					>
 						{formatKrw(order.totalKrw)}
 					</AppText>
 				</Stack>
@@ -65,5 +73,9 @@ const ChargedOrderList = ({ query, header, emptyState }) => {
 		</>
 	);
 };
+
+const styles = StyleSheet.create({
+	refunded: { textDecorationLine: "line-through" },
+});
 
 export default ChargedOrderList;

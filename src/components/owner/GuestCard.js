@@ -5,6 +5,7 @@ import {
 } from "@hanjari/functions/domain/reservationTransitions";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { MIN_TARGET_SIZE } from "../../utils/styles/theme";
 import AppText from "../common/AppText";
 import Badge from "../common/Badge";
 import Card from "../common/Card";
@@ -31,8 +32,8 @@ const GuestCard = ({ reservation, onCancel, children }) => {
 	return (
 		<Card>
 			<ReservationHeading reservation={reservation} />
-			<Row gap="md">
-				<Row gap="xs" isWrapping isFlexible>
+			<Row gap="md" style={styles.statusRow}>
+				<Row gap="xs" isWrapping isFlexible style={styles.badges}>
 					<Badge
 						label={t(`owner.statuses.${status}`)}
 						tone={TONE_BY_STATUS[status]}
@@ -42,7 +43,7 @@ const GuestCard = ({ reservation, onCancel, children }) => {
 				{canCancel && (
 					<Touchable
 						aria-label={t("owner.cancel.openFor", { guestName })}
-						hitSlop={13}
+						style={styles.cancelButton}
 						onPress={() => onCancel(reservation)}
 					>
 						<AppText
@@ -60,6 +61,19 @@ const GuestCard = ({ reservation, onCancel, children }) => {
 	);
 };
 
-const styles = StyleSheet.create({ link: { textDecorationLine: "underline" } });
+// The cancel button reaches its target size by overlapping the gaps around its row.
+const ROW_OVERLAP = 11;
+
+const styles = StyleSheet.create({
+	statusRow: { marginVertical: -ROW_OVERLAP },
+	badges: { paddingVertical: ROW_OVERLAP },
+	cancelButton: {
+		minWidth: MIN_TARGET_SIZE,
+		minHeight: MIN_TARGET_SIZE,
+		alignItems: "flex-end",
+		justifyContent: "center",
+	},
+	link: { textDecorationLine: "underline" },
+});
 
 export default GuestCard;

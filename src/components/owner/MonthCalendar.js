@@ -30,13 +30,13 @@ const listWeeks = (month) => {
 	return chunk(dates, WEEK_DAY_COUNT);
 };
 
-/** Pages through the months from that of `minDate`, and draws each date with `renderDay(date)`. */
+/** Pages through the months from the week of `minDate`, and draws each date with `renderDay(date)`. */
 const MonthCalendar = ({ minDate, renderDay }) => {
 	const { t } = useTranslation();
 	const styles = useStyles(createStyles);
 	const [monthOffset, setMonthOffset] = useState(0);
 	const month = getMonth(minDate, monthOffset);
-	const weeks = listWeeks(month);
+	const weeks = listWeeks(month).filter((week) => week.at(-1) >= minDate);
 
 	return (
 		<Stack gap="xs" style={styles.calendar}>

@@ -1,5 +1,4 @@
-import { ADULT_AGE } from "@hanjari/functions/domain/age";
-import { toSeoulMoment } from "@hanjari/functions/domain/seoulTime";
+import { getLatestAdultBirthYear } from "@hanjari/functions/domain/age";
 import { seatLabelSchema } from "@hanjari/functions/domain/tableSessions";
 import { normalizeText } from "@hanjari/functions/domain/text";
 import { useFormik } from "formik";
@@ -20,7 +19,7 @@ const formSchema = object({ seatLabel: seatLabelSchema });
 const OpenTableSheet = ({ reservation, labelsInUse, onClose }) => {
 	const { t } = useTranslation();
 	const { id: reservationId, guestName } = reservation;
-	const year = toSeoulMoment(useNow()).year() - ADULT_AGE;
+	const year = getLatestAdultBirthYear(useNow());
 	const opening = useOpenTableSession({
 		onSuccess: () =>
 			showSuccessToast(t("owner.openTable.opened", { guestName })),

@@ -1,6 +1,6 @@
 import { isHelpCall } from "@hanjari/functions/domain/ownerQueues";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { useResolveServiceCall } from "../../queries/barServiceCalls";
 import { useStyles } from "../../utils/styles/theme";
 import AppText from "../common/AppText";
@@ -9,7 +9,11 @@ import Illustration from "../common/Illustration";
 import Row from "../common/Row";
 import MutationButton from "./MutationButton";
 import SeatHeading from "./SeatHeading";
+import { fitsSquareTile } from "./TileHeading";
 import WaitingTimeBadge from "./WaitingTimeBadge";
+
+// Below this window width, the title needs the space of the illustration.
+const MIN_ILLUSTRATED_WIDTH = 340;
 
 /** Other guests can see the counter's phone, so the title of a call for help does not name it. */
 const ServiceCallCard = ({ serviceCall }) => {
@@ -18,12 +22,17 @@ const ServiceCallCard = ({ serviceCall }) => {
 	const resolution = useResolveServiceCall();
 	const { id, kind, seatLabel, createdAt } = serviceCall;
 	const isHelp = isHelpCall(serviceCall);
+	const { width, fontScale } = useWindowDimensions();
+	const hasIllustration =
+		!isHelp &&
+		fitsSquareTile(seatLabel) &&
+		width / fontScale >= MIN_ILLUSTRATED_WIDTH;
 
 	return (
 		<Card style={isHelp && styles.help}>
 			<SeatHeading
 				seatLabel={seatLabel}
-				leading={!isHelp && <Illustration name={kind} size={28} />}
+				leading={hasIllustration && <Illustration name={kind} size={28} />}
 				title={
 					isHelp ? t("owner.orders.helpTitle") : t(`serviceCallKinds.${kind}`)
 				}

@@ -6,6 +6,8 @@ import Stack from "../common/Stack";
 
 export const TILE_SIZE = 40;
 
+export const fitsSquareTile = (text) => text.length <= 2;
+
 /**
  * The first row of a queue card: a tile with a seat label or a time, then
  * `leading`, the title over `subtitle` or `children`, and `trailing`.
@@ -24,19 +26,18 @@ const TileHeading = ({
 		<Row gap="md">
 			<View style={styles.tile}>
 				<AppText
-					variant={tileText.length > 2 ? "bodyStrong" : "title"}
+					variant={fitsSquareTile(tileText) ? "title" : "bodyStrong"}
 					color="primary"
 					align="center"
 					aria-label={tileLabel}
+					style={styles.tileText}
 				>
 					{tileText}
 				</AppText>
 			</View>
 			{leading}
 			<Stack isFlexible style={styles.text}>
-				<AppText variant="title" numberOfLines={2}>
-					{title}
-				</AppText>
+				<AppText variant="title">{title}</AppText>
 				{Boolean(subtitle) && (
 					<AppText variant="caption" color="onSurfaceVariant">
 						{subtitle}
@@ -60,6 +61,7 @@ const createStyles = (colors) =>
 			borderRadius: RADIUS.sm,
 			backgroundColor: colors.primaryContainer,
 		},
+		tileText: { fontVariant: ["tabular-nums"] },
 		text: { gap: 2 },
 	});
 

@@ -38,7 +38,7 @@ const TopItemsCard = ({ topItems }) => {
 
 const styles = StyleSheet.create({
 	rank: { fontVariant: ["tabular-nums"] },
-	figures: { minWidth: 68, alignItems: "flex-end" },
+	figures: { minWidth: 78, alignItems: "flex-end" },
 });
 
 export default TopItemsCard;

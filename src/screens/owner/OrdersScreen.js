@@ -1,4 +1,8 @@
-import { isRefundable } from "@hanjari/functions/domain/ownerQueues";
+import {
+	isHelpCall,
+	isRefundable,
+} from "@hanjari/functions/domain/ownerQueues";
+import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import EmptyState from "../../components/common/EmptyState";
 import QueryList from "../../components/common/QueryList";
@@ -21,6 +25,13 @@ const OrdersScreen = () => {
 	const refund = useSelectedRecord(ordersQuery.data?.filter(isRefundable));
 	const serviceCalls = callsQuery.data ?? [];
 
+	// A call for help makes no sound, so it must not arrive above a scrolled list.
+	const listRef = useRef(null);
+	const latestHelpCallId = serviceCalls.filter(isHelpCall).at(-1)?.id;
+	useEffect(() => {
+		if (latestHelpCallId) listRef.current?.scrollToOffset({ offset: 0 });
+	}, [latestHelpCallId]);
+
 	const listHeader = (
 		<Stack gap="md">
 			<ShiftSummary />
@@ -40,6 +51,7 @@ const OrdersScreen = () => {
 	return (
 		<Screen header={<OwnerHeader title={t("owner.orders.title")} />}>
 			<QueryList
+				ref={listRef}
 				query={callsQuery.data ? ordersQuery : callsQuery}
 				skeleton={<QueueSkeleton />}
 				ListHeaderComponent={listHeader}
