@@ -2,7 +2,7 @@ import { execFileSync } from "node:child_process";
 import { mkdtempSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
-import { uniq } from "es-toolkit";
+import { chunk, uniq } from "es-toolkit";
 import { bytesToHeader } from "pmtiles";
 import { MAP_BOUNDS } from "../../functions/domain/map/extent.js";
 import {
@@ -20,6 +20,8 @@ const CORNER = [
 	[126.994, 37.568],
 ];
 const TRIANGLE = [...CORNER, CORNER[0]];
+// The Han ends just past the bounds, so that its ends are never in view.
+const MAX_OVERFLOW_DEGREES = 0.02;
 
 let layerDirectory;
 
@@ -152,6 +154,21 @@ describe("buildMapTiles", () => {
 describe("the bundled layers", () => {
 	test("name Seoul's 25 districts", () => {
 		expect(loadLayers("data/map").districts.features).toHaveLength(25);
+	});
+
+	test("have no vertex far outside the map's bounds", () => {
+		const [west, south, east, north] = MAP_BOUNDS;
+		const vertices = Object.values(loadLayers("data/map"))
+			.flatMap(({ features }) => features)
+			.flatMap(({ geometry }) => chunk(geometry.coordinates.flat(2), 2));
+
+		const outliers = vertices.filter(
+			([lng, lat]) =>
+				Math.max(west - lng, lng - east, south - lat, lat - north) >
+				MAX_OVERFLOW_DEGREES,
+		);
+
+		expect(outliers).toEqual([]);
 	});
 
 	test("use only the badge offsets that the style draws", () => {

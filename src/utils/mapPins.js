@@ -9,9 +9,11 @@ import {
 } from "@hanjari/functions/domain/map/geoJson";
 import { toMapLabel } from "@hanjari/functions/domain/map/glyphs";
 import { minBy } from "es-toolkit";
+import truncate from "es-toolkit/compat/truncate";
 import Supercluster from "supercluster";
 
 const CLUSTER_RADIUS_POINTS = 50;
+const MAX_LABEL_LENGTH = 18;
 
 /** The `kind` property of a feature in the map's overlay. */
 export const FeatureKind = {
@@ -33,7 +35,7 @@ export const createPinFeature = (bar, kind) =>
 		kind,
 		barId: bar.id,
 		foodType: bar.foodType,
-		label: toMapLabel(bar.name),
+		label: truncate(toMapLabel(bar.name), { length: MAX_LABEL_LENGTH }),
 	});
 
 const toOverlayFeature = ({ geometry, properties }) =>

@@ -57,6 +57,15 @@ describe("pins", () => {
 		});
 	});
 
+	test("centres on a pressed pin", async () => {
+		const bar = await app.seedBar({ lat: 37.5738, lng: 126.9898 });
+		await openMap();
+
+		pressMap(listFeatures(FeatureKind.PIN));
+
+		expect(getMap().props.camera.center).toEqual(toCoordinates(bar));
+	});
+
 	test("closes the preview on a press beside the pins", async () => {
 		await app.seedBar({ name: "Moonlight" });
 		await openMap();

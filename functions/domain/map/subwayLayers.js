@@ -10,7 +10,14 @@ const BADGE_ZOOM = 12.5;
 const BADGE_RADIUS = 7;
 const BADGE_SPACING = 15;
 const BADGE_TEXT_SIZE = 10;
-const BADGE_TEXT_COLOR = "#FFFFFF";
+// White is unreadable on the gold of line 9.
+const BADGE_TEXT_COLOR = [
+	"match",
+	["get", "subwayLine"],
+	"9",
+	"#1B1C2E",
+	"#FFFFFF",
+];
 
 /** The `badgeOffset` values of stations with up to three lines. */
 export const BADGE_OFFSETS = [-1, -0.5, 0, 0.5, 1];

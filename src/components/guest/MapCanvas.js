@@ -43,17 +43,26 @@ const MapCanvas = ({
 		[station, radiusMeters, pinIndex, viewport, selectedBar, position],
 	);
 
-	const expandCluster = ({ geometry, properties: { clusterId } }) => {
+	// Centring keeps the pin clear of the preview card.
+	const selectFeature = ({ geometry }, barIds) => {
+		onSelectBars(barIds);
+		onMoveCamera({ center: geometry.coordinates, zoom: viewport.zoom });
+	};
+
+	const expandCluster = (cluster) => {
+		const { clusterId } = cluster.properties;
 		const zoom = pinIndex.getExpansionZoom(clusterId);
-		if (zoom > MAX_MAP_ZOOM) onSelectBars(pinIndex.listBarIds(clusterId));
-		else onMoveCamera({ center: geometry.coordinates, zoom });
+		if (zoom > MAX_MAP_ZOOM)
+			selectFeature(cluster, pinIndex.listBarIds(clusterId));
+		else onMoveCamera({ center: cluster.geometry.coordinates, zoom });
 	};
 
 	const handlePress = (event) => {
 		const feature = findPressedFeature(event);
-		if (feature?.properties.kind === FeatureKind.CLUSTER)
+		if (!feature) onSelectBars([]);
+		else if (feature.properties.kind === FeatureKind.CLUSTER)
 			expandCluster(feature);
-		else onSelectBars(feature ? [feature.properties.barId] : []);
+		else selectFeature(feature, [feature.properties.barId]);
 	};
 
 	return (

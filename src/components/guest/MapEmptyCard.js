@@ -4,10 +4,10 @@ import { useBarFilter } from "../../context/guest/BarFilterContext";
 import { formatDistance } from "../../utils/formatters";
 import AppText from "../common/AppText";
 import Button from "../common/Button";
-import Card from "../common/Card";
 import Illustration from "../common/Illustration";
 import Row from "../common/Row";
 import Stack from "../common/Stack";
+import MapPanel from "./MapPanel";
 
 const MapEmptyCard = () => {
 	const { t } = useTranslation();
@@ -16,7 +16,7 @@ const MapEmptyCard = () => {
 	const distance = formatDistance(MAX_RADIUS_METERS);
 
 	return (
-		<Card>
+		<MapPanel>
 			<Row gap="md">
 				<Illustration name="map" size={44} />
 				<Stack isFlexible>
@@ -37,7 +37,7 @@ const MapEmptyCard = () => {
 					onPress={() => setRadiusMeters(MAX_RADIUS_METERS)}
 				/>
 			)}
-		</Card>
+		</MapPanel>
 	);
 };
 

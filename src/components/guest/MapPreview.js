@@ -3,10 +3,11 @@ import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import { BackHandler, StyleSheet } from "react-native";
 import AppText from "../common/AppText";
-import Card from "../common/Card";
+import Divider from "../common/Divider";
 import IconButton from "../common/IconButton";
-import Stack from "../common/Stack";
+import Row from "../common/Row";
 import BarCard from "./BarCard";
+import MapPanel from "./MapPanel";
 
 /** The card of `bar`, with a pager when `bars` has others at the same point. */
 const MapPreview = ({ bar, bars, onChangeBar, onClose }) => {
@@ -27,45 +28,43 @@ const MapPreview = ({ bar, bars, onChangeBar, onClose }) => {
 	);
 
 	return (
-		<Stack gap="xs" aria-live="polite">
+		<MapPanel style={styles.panel}>
 			<BarCard key={bar.id} bar={bar} />
 			{bars.length > 1 && (
-				<Card style={styles.pager}>
-					<IconButton
-						icon="chevron-back"
-						size={20}
-						label={t("map.previousBar")}
-						onPress={() => onChangeBar(bars.at(barIndex - 1))}
-					/>
-					<AppText
-						variant="captionStrong"
-						align="center"
-						style={styles.pageLabel}
-					>
-						{t("map.barPage", {
-							barNumber: barIndex + 1,
-							barCount: bars.length,
-						})}
-					</AppText>
-					<IconButton
-						icon="chevron-forward"
-						size={20}
-						label={t("map.nextBar")}
-						onPress={() => onChangeBar(bars[(barIndex + 1) % bars.length])}
-					/>
-				</Card>
+				<>
+					<Divider />
+					<Row>
+						<IconButton
+							icon="chevron-back"
+							size={20}
+							label={t("map.previousBar")}
+							onPress={() => onChangeBar(bars.at(barIndex - 1))}
+						/>
+						<AppText
+							variant="captionStrong"
+							align="center"
+							style={styles.pageLabel}
+						>
+							{t("map.barPage", {
+								barNumber: barIndex + 1,
+								barCount: bars.length,
+							})}
+						</AppText>
+						<IconButton
+							icon="chevron-forward"
+							size={20}
+							label={t("map.nextBar")}
+							onPress={() => onChangeBar(bars[(barIndex + 1) % bars.length])}
+						/>
+					</Row>
+				</>
 			)}
-		</Stack>
+		</MapPanel>
 	);
 };
 
 const styles = StyleSheet.create({
-	pager: {
-		flexDirection: "row",
-		alignItems: "center",
-		paddingHorizontal: 0,
-		paddingVertical: 0,
-	},
+	panel: { gap: 0, paddingHorizontal: 0, paddingVertical: 0 },
 	pageLabel: { flex: 1 },
 });
 

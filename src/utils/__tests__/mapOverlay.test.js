@@ -96,6 +96,7 @@ test("resolves a press between two pins to the nearer one", () => {
 test.each([
 	["Moe’s 🍸 Café", "Moe's Café"],
 	["달빛한잔".normalize("NFD"), "달빛한잔"],
+	["The Old Print Shop Whisky Bar", "The Old Print S..."],
 	["居酒屋 ひとり", "居酒屋 ひとり"],
 ])("labels the pin of %s as %s", (name, expectedLabel) => {
 	const { properties } = createPinFeature(
