@@ -1,7 +1,4 @@
-import {
-	ACTIVE_RESERVATION_STATUSES,
-	FINAL_RESERVATION_STATUSES,
-} from "@hanjari/functions/domain/enums";
+import { FINAL_RESERVATION_STATUSES } from "@hanjari/functions/domain/enums";
 import { collection, doc, orderBy, query, where } from "firebase/firestore";
 import { queryClient } from "../config/queryClient";
 import { useUserId } from "../context/AccountContext";
@@ -29,25 +26,17 @@ export const useReservation = (reservationId) =>
 		gcTime: 0,
 	});
 
-const queryOwnReservations = (firestore, { userId, statuses, direction }) =>
-	query(
-		collection(firestore, "reservations"),
-		where("userId", "==", userId),
-		where("status", "in", statuses),
-		orderBy("startAt", direction),
-	);
-
 /** The guest's own reservations that hold seats, soonest first. */
 export const useActiveReservations = () => {
 	const userId = useUserId();
 	return useLiveQuery({
 		queryKey: [...ACTIVE_LIST_KEY, userId],
 		getSource: (firestore) =>
-			queryOwnReservations(firestore, {
-				userId,
-				statuses: ACTIVE_RESERVATION_STATUSES,
-				direction: "asc",
-			}),
+			query(
+				collection(firestore, "activeReservations"),
+				where("userId", "==", userId),
+				orderBy("startAt"),
+			),
 		isPersisted: true,
 	});
 };
@@ -57,11 +46,12 @@ export const usePastReservations = () => {
 	return usePagedLiveQuery({
 		queryKey: [...PAST_LIST_KEY, userId],
 		getSource: (firestore) =>
-			queryOwnReservations(firestore, {
-				userId,
-				statuses: FINAL_RESERVATION_STATUSES,
-				direction: "desc",
-			}),
+			query(
+				collection(firestore, "reservations"),
+				where("userId", "==", userId),
+				where("status", "in", FINAL_RESERVATION_STATUSES),
+				orderBy("startAt", "desc"),
+			),
 		isPersisted: true,
 	});
 };

@@ -28,7 +28,7 @@ const EXPECTED_PHASES = [
 ];
 
 /** Returns `{ phase, state, occurredAt }` for each past step, then for each one ahead. */
-export const listTimelineSteps = (reservation) => {
+export const listTimelineSteps = (reservation, currentPhase) => {
 	const { status, endedAt } = reservation;
 	const doneSteps = EVENTS.map(({ phase, fieldName }) => ({
 		phase,
@@ -43,6 +43,7 @@ export const listTimelineSteps = (reservation) => {
 				: StepState.ABORTED;
 		return [...doneSteps, { phase: status, state, occurredAt: endedAt }];
 	}
+	if (currentPhase === ReservationPhase.OVERDUE) return doneSteps;
 
 	const remainingSteps = EXPECTED_PHASES.filter(
 		(phase) => !doneSteps.some((step) => step.phase === phase),

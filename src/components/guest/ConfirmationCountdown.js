@@ -1,14 +1,8 @@
-import moment from "moment";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { SECOND_MS, useNow } from "../../queries/clock";
+import { formatCountdown } from "../../utils/formatters";
 import AppText from "../common/AppText";
-
-const formatRemainingTime = (remainingMs) => {
-	const remaining = moment.duration(Math.max(0, remainingMs));
-	const seconds = String(remaining.seconds()).padStart(2, "0");
-	return `${Math.floor(remaining.asMinutes())}:${seconds}`;
-};
 
 /** Reads the clock itself, so that nothing around it renders each second. */
 const ConfirmationCountdown = ({ deadline }) => {
@@ -22,7 +16,7 @@ const ConfirmationCountdown = ({ deadline }) => {
 			style={styles.text}
 		>
 			{t("reservationDetail.remainingTime", {
-				time: formatRemainingTime(deadline - now),
+				time: formatCountdown(deadline - now),
 			})}
 		</AppText>
 	);

@@ -16,17 +16,13 @@ import { useReservationPhase } from "./useReservationPhase";
 const ReservationDetailContent = ({ reservation }) => {
 	const { data: bar } = useBar(reservation.barId);
 	const { phase, now } = useReservationPhase(reservation);
-	const checkInFailure = useCheckInFailure({ reservation, bar, phase, now });
+	const detail = { reservation, bar, phase, now };
+	const checkInFailure = useCheckInFailure(detail);
 
 	return (
 		<>
 			<ScrollContent>
-				<ReservationHero
-					reservation={reservation}
-					bar={bar}
-					phase={phase}
-					now={now}
-				/>
+				<ReservationHero {...detail} />
 				<ReservationNotice reservation={reservation} phase={phase} />
 				{checkInFailure && (
 					<CheckInNotice
@@ -39,7 +35,7 @@ const ReservationDetailContent = ({ reservation }) => {
 				{phase === ReservationPhase.COMPLETED && (
 					<CompletedVisitDetails reservationId={reservation.id} />
 				)}
-				<ReservationTimeline reservation={reservation} />
+				<ReservationTimeline reservation={reservation} phase={phase} />
 				<ReservationReminders
 					reservation={reservation}
 					phase={phase}
@@ -48,13 +44,7 @@ const ReservationDetailContent = ({ reservation }) => {
 			</ScrollContent>
 			{phase !== ReservationPhase.OVERDUE && (
 				<Footer>
-					<ReservationActions
-						reservation={reservation}
-						bar={bar}
-						phase={phase}
-						now={now}
-						checkInFailure={checkInFailure}
-					/>
+					<ReservationActions {...detail} checkInFailure={checkInFailure} />
 				</Footer>
 			)}
 		</>

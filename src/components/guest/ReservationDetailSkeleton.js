@@ -1,31 +1,23 @@
 import { range } from "es-toolkit";
-import { useTranslation } from "react-i18next";
 import { RADIUS } from "../../utils/styles/theme";
 import Card from "../common/Card";
 import Row from "../common/Row";
-import ScrollContent from "../common/ScrollContent";
 import Skeleton from "../common/Skeleton";
+import DetailSkeletonFrame from "./DetailSkeletonFrame";
 
-const ReservationDetailSkeleton = () => {
-	const { t } = useTranslation();
-	return (
-		<ScrollContent
-			accessible
-			role="progressbar"
-			aria-label={t("common.loading")}
-		>
-			<Skeleton height={204} borderRadius={RADIUS.md} />
-			<Skeleton height={68} borderRadius={RADIUS.md} />
-			<Card>
-				{range(5).map((index) => (
-					<Row key={index} gap="md">
-						<Skeleton width={24} height={24} borderRadius={RADIUS.full} />
-						<Skeleton width="45%" />
-					</Row>
-				))}
-			</Card>
-		</ScrollContent>
-	);
-};
+const ReservationDetailSkeleton = () => (
+	<DetailSkeletonFrame>
+		<Skeleton height={204} borderRadius={RADIUS.md} />
+		<Skeleton height={68} borderRadius={RADIUS.md} />
+		<Card>
+			{range(5).map((index) => (
+				<Row key={index} gap="md">
+					<Skeleton width={24} height={24} borderRadius={RADIUS.full} />
+					<Skeleton width="45%" />
+				</Row>
+			))}
+		</Card>
+	</DetailSkeletonFrame>
+);
 
 export default ReservationDetailSkeleton;

@@ -91,7 +91,7 @@ const ReservedBarRow = ({ reservation, bar, color, mutedColor }) => {
 	);
 };
 
-/** `bar` is undefined until it has loaded, and once it is no longer published. */
+/** `bar` is undefined while it loads, or if it cannot be read. */
 const ReservationHero = ({ reservation, bar, phase, now }) => {
 	const { Container, color, mutedColor } = isActivePhase(phase)
 		? ACTIVE_APPEARANCE

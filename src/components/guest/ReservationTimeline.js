@@ -45,10 +45,10 @@ const Connector = ({ step }) => {
 	return <View style={[styles.connector, step && lineStyle]} />;
 };
 
-const ReservationTimeline = ({ reservation }) => {
+const ReservationTimeline = ({ reservation, phase: currentPhase }) => {
 	const { t } = useTranslation();
 	const styles = useStyles(createStyles);
-	const steps = listTimelineSteps(reservation);
+	const steps = listTimelineSteps(reservation, currentPhase);
 
 	const renderStep = (step, index) => {
 		const { phase, state } = step;

@@ -31,7 +31,7 @@ const useMarkReadWhileVisible = (latestNotification, readAt) => {
 	}, [unreadId, isFocused, isOnline, markRead]);
 };
 
-const NotificationsScreen = () => {
+const NotificationsScreen = ({ navigation }) => {
 	const { t } = useTranslation();
 	const { notificationsReadAt } = useAccount().user;
 	const now = useNow();
@@ -58,6 +58,8 @@ const NotificationsScreen = () => {
 						illustration="inbox"
 						title={t("notifications.emptyTitle")}
 						message={t("notifications.emptyMessage")}
+						actionLabel={t("reservations.findBar")}
+						onAction={() => navigation.popTo("GuestTabs", { screen: "Home" })}
 					/>
 				}
 			/>
