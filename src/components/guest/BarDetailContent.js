@@ -1,19 +1,13 @@
-import { useRef, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, FlatList, StyleSheet, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { usePublicReviews } from "../../queries/publicReviews";
 import { formatNumber } from "../../utils/formatters";
-import {
-	RADIUS,
-	SPACING,
-	useColors,
-	useStyles,
-} from "../../utils/styles/theme";
+import { SPACING, useColors, useStyles } from "../../utils/styles/theme";
 import Button from "../common/Button";
 import Footer from "../common/Footer";
 import TabStrip from "../common/TabStrip";
-import BarDetailHeader, { HEADER_HEIGHT } from "./BarDetailHeader";
+import BarDetailHeader from "./BarDetailHeader";
 import BarInfoTab from "./BarInfoTab";
 import BarMenuTab from "./BarMenuTab";
 import BarOverview from "./BarOverview";
@@ -22,7 +16,7 @@ import BarReserveTab from "./BarReserveTab";
 import BarReviewRow from "./BarReviewRow";
 import BarReviewsHeader from "./BarReviewsHeader";
 import RequestFooter from "./RequestFooter";
-import { useBarPhotoSize } from "./useBarPhotoSize";
+import { useBarDetailScroll } from "./useBarDetailScroll";
 import { useReservationDraft } from "./useReservationDraft";
 
 const Tab = {
@@ -53,35 +47,24 @@ const BarDetailContent = ({ bar, startAtMs, partySize }) => {
 	const draft = useReservationDraft(bar, { startAtMs, partySize });
 	const isReviewsTab = tab === Tab.REVIEWS;
 	const reviewsQuery = usePublicReviews(bar.id, { enabled: isReviewsTab });
+	const { isPhotoHidden, scrollToTabs, onIntroductionLayout, listProps } =
+		useBarDetailScroll();
 
-	const listRef = useRef(null);
-	const tabStripOffset = useRef(0);
-	const [isPhotoHidden, setIsPhotoHidden] = useState(false);
-	const headerHeight = useSafeAreaInsets().top + HEADER_HEIGHT;
-	const photoEndOffset = useBarPhotoSize().height - RADIUS.lg - headerHeight;
-
-	const openReserveTab = () => {
-		setTab(Tab.RESERVE);
-		listRef.current.scrollToOffset({
-			offset: tabStripOffset.current - headerHeight,
-		});
+	const openTab = (nextTab) => {
+		setTab(nextTab);
+		scrollToTabs();
 	};
 
 	const listHeader = (
 		<>
-			<View
-				onLayout={({ nativeEvent }) => {
-					tabStripOffset.current = nativeEvent.layout.height;
-				}}
-				style={styles.introduction}
-			>
+			<View onLayout={onIntroductionLayout} style={styles.introduction}>
 				<BarPhotoPager photoIds={bar.photos} />
 				<BarOverview bar={bar} />
 			</View>
 			<TabStrip
 				options={listTabOptions(t, bar)}
 				value={tab}
-				onChange={setTab}
+				onChange={openTab}
 			/>
 			{tab === Tab.RESERVE && <BarReserveTab bar={bar} draft={draft} />}
 			{tab === Tab.MENU && <BarMenuTab barId={bar.id} />}
@@ -94,9 +77,8 @@ const BarDetailContent = ({ bar, startAtMs, partySize }) => {
 
 	return (
 		<>
-			<BarDetailHeader bar={bar} isSolid={isPhotoHidden} />
+			<BarDetailHeader bar={bar} isPhotoHidden={isPhotoHidden} />
 			<FlatList
-				ref={listRef}
 				testID="bar-detail-list"
 				data={isReviewsTab ? reviewsQuery.data : null}
 				renderItem={renderReview}
@@ -107,16 +89,16 @@ const BarDetailContent = ({ bar, startAtMs, partySize }) => {
 					) : null
 				}
 				onEndReached={isReviewsTab ? reviewsQuery.fetchNextPage : null}
-				onScroll={({ nativeEvent }) =>
-					setIsPhotoHidden(nativeEvent.contentOffset.y >= photoEndOffset)
-				}
-				contentContainerStyle={styles.content}
+				{...listProps}
 			/>
 			{tab === Tab.RESERVE ? (
 				<RequestFooter bar={bar} draft={draft} />
 			) : (
 				<Footer>
-					<Button label={t("barDetail.reserveSeat")} onPress={openReserveTab} />
+					<Button
+						label={t("barDetail.reserveSeat")}
+						onPress={() => openTab(Tab.RESERVE)}
+					/>
 				</Footer>
 			)}
 		</>
@@ -125,7 +107,6 @@ const BarDetailContent = ({ bar, startAtMs, partySize }) => {
 
 const createStyles = (colors) =>
 	StyleSheet.create({
-		content: { paddingBottom: SPACING.xl },
 		introduction: {
 			borderBottomWidth: SPACING.sm,
 			borderColor: colors.background,

@@ -3,6 +3,7 @@ import { StatusBar } from "expo-status-bar";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useIsOnline } from "../../queries/connection";
 import { SPACING, useStyles } from "../../utils/styles/theme";
 import AppText from "../common/AppText";
 import IconButton from "../common/IconButton";
@@ -12,13 +13,16 @@ import WishlistButton from "./WishlistButton";
 
 export const HEADER_HEIGHT = 56;
 
-/** Floats over the photo, and is a solid bar with the name while `isSolid`. */
-const BarDetailHeader = ({ bar, isSolid }) => {
+/** Floats over the photo, and turns into a solid bar with the name past it. */
+const BarDetailHeader = ({ bar, isPhotoHidden }) => {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
 	const isFocused = useIsFocused();
 	const styles = useStyles(createStyles);
 	const { top } = useSafeAreaInsets();
+	const isOnline = useIsOnline();
+	// Under floating buttons, the offline banner would cut across the photo.
+	const isSolid = isPhotoHidden || !isOnline;
 	const isOverPhoto = !isSolid && bar.photos.length > 0;
 
 	return (

@@ -1,38 +1,30 @@
 import { range } from "es-toolkit";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { MIN_TARGET_SIZE, RADIUS } from "../../utils/styles/theme";
 import Row from "../common/Row";
-import ScrollContent from "../common/ScrollContent";
 import Skeleton from "../common/Skeleton";
+import DetailSkeletonFrame from "./DetailSkeletonFrame";
 
-const BarDetailSkeleton = () => {
-	const { t } = useTranslation();
-	return (
-		<ScrollContent
-			accessible
-			role="progressbar"
-			aria-label={t("common.loading")}
-		>
-			<Skeleton height={150} borderRadius={RADIUS.md} />
-			<Skeleton width="45%" height={14} />
-			<Skeleton width="60%" height={28} />
-			<Skeleton width="50%" />
-			<Skeleton height={60} borderRadius={RADIUS.md} />
-			{range(3).map((rowIndex) => (
-				<Row key={rowIndex} gap="sm">
-					{range(4).map((columnIndex) => (
-						<Skeleton
-							key={columnIndex}
-							height={MIN_TARGET_SIZE}
-							style={styles.slot}
-						/>
-					))}
-				</Row>
-			))}
-		</ScrollContent>
-	);
-};
+const BarDetailSkeleton = () => (
+	<DetailSkeletonFrame>
+		<Skeleton height={150} borderRadius={RADIUS.md} />
+		<Skeleton width="45%" height={14} />
+		<Skeleton width="60%" height={28} />
+		<Skeleton width="50%" />
+		<Skeleton height={60} borderRadius={RADIUS.md} />
+		{range(3).map((rowIndex) => (
+			<Row key={rowIndex} gap="sm">
+				{range(4).map((columnIndex) => (
+					<Skeleton
+						key={columnIndex}
+						height={MIN_TARGET_SIZE}
+						style={styles.slot}
+					/>
+				))}
+			</Row>
+		))}
+	</DetailSkeletonFrame>
+);
 
 const styles = StyleSheet.create({
 	slot: { flex: 1 },

@@ -14,31 +14,32 @@ export const useRequestRestrictions = (bar, { selectedSlot, now }) => {
 	const { user } = useAccount();
 	const { data: reservations = [] } = useActiveReservations();
 	const activeReservations = omitOverdueReservations(reservations, now);
-	const overlappingReservation = selectedSlot
-		? findOverlappingReservation(activeReservations, selectedSlot.startAt)
-		: null;
 
-	const getDisabledReason = () => {
-		if (user.suspendedIndefinitely)
-			return t("reservationForm.disabled.suspendedIndefinitely");
-		if (isSuspended(user, now)) {
-			return t("reservationForm.disabled.suspendedUntil", {
-				time: formatClockTime(user.suspendedUntil, now),
-			});
-		}
-		if (!bar.isAcceptingRequests) return t("reservationForm.disabled.paused");
-		if (activeReservations.length >= MAX_ACTIVE_RESERVATION_COUNT) {
-			return t("reservationForm.disabled.limit", {
-				limit: MAX_ACTIVE_RESERVATION_COUNT,
-			});
-		}
-		if (overlappingReservation) {
-			return t("reservationForm.disabled.overlap", {
-				time: formatTime(overlappingReservation.startAt),
-			});
-		}
-		return selectedSlot ? null : t("reservationForm.disabled.noTime");
+	const createRestriction = (reasonName, values) => ({
+		disabledReason: t(`reservationForm.disabled.${reasonName}`, values),
+	});
+
+	if (user.suspendedIndefinitely)
+		return createRestriction("suspendedIndefinitely");
+	if (isSuspended(user, now)) {
+		return createRestriction("suspendedUntil", {
+			time: formatClockTime(user.suspendedUntil, now),
+		});
+	}
+	if (!bar.isAcceptingRequests) return createRestriction("paused");
+	if (activeReservations.length >= MAX_ACTIVE_RESERVATION_COUNT)
+		return createRestriction("limit", { limit: MAX_ACTIVE_RESERVATION_COUNT });
+	if (!selectedSlot) return createRestriction("noTime");
+
+	const overlappingReservation = findOverlappingReservation(
+		activeReservations,
+		selectedSlot.startAt,
+	);
+	if (!overlappingReservation) return {};
+	return {
+		...createRestriction("overlap", {
+			time: formatTime(overlappingReservation.startAt),
+		}),
+		overlappingReservation,
 	};
-
-	return { disabledReason: getDisabledReason(), overlappingReservation };
 };
