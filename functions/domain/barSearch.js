@@ -8,7 +8,7 @@ import {
 } from "./barList.js";
 import { toJamo, toSearchKey } from "./search/spelling.js";
 
-const MAX_CANDIDATE_COUNT = 200;
+const MAX_CANDIDATE_COUNT = 100;
 const MAX_RESULT_COUNT = 50;
 // The longest pattern that Fuse matches in one piece.
 const MAX_SPELLING_LENGTH = 32;
@@ -38,7 +38,13 @@ export const searchBarsByCriteria = (
 		now,
 	);
 
-const toSpelling = (text) => toJamo(toSearchKey(text));
+// Thousands of names share a few hundred characters.
+const spellCharacter = memoize((character) => toJamo(toSearchKey(character)));
+
+const toSpelling = (text) =>
+	[...text.normalize("NFC")]
+		.map((character) => spellCharacter(character))
+		.join("");
 
 const getNameIndex = memoize(
 	(bars) => bars.map((bar) => ({ bar, spelling: toSpelling(bar.name) })),

@@ -19,7 +19,11 @@ const ORIGIN_SUFFIX =
 // "Korean-style Chinese" and "한국식 중화요리" are Chinese.
 const STYLE_MODIFIER = /^([a-z]+[ -]style|[가-힣]{2,3}[식풍] )/;
 
+// Longer text is refused without being normalized. A decomposed syllable has three code units.
+const MAX_CODE_UNIT_COUNT = 4 * MAX_SEARCH_TEXT_LENGTH;
+
 export const isSearchTextTooLong = (text) =>
+	text.length > MAX_CODE_UNIT_COUNT ||
 	countCharacters(text) > MAX_SEARCH_TEXT_LENGTH;
 
 const listRequestedTokens = (tokens, kind) => {

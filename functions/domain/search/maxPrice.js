@@ -15,7 +15,7 @@ const LOWER_BOUND = {
 	prefix:
 		/(?:\b(?:over|above|beyond|past|exceed(?:ing)?|(?:more|higher|pricier|more expensive) than|at least|from|upwards of|start(?:s|ing)? at|min|minimum(?: of)?)|최소한?|최저|적어도|>=?|≥)[ :]*$/,
 	suffix:
-		/^[은는이가을를도]? ?(?:이상|초과|넘|부터|보다 ?(?:더 ?)?비[싸싼]|위로|오버|\+|~$|plus\b|or (?:more|above|over|higher)|and (?:up|above|over)\b|minimum)/,
+		/^[은는이가을를도]? ?(?:이상|초과|넘|부터|보다 ?(?:더 ?)?비[싸싼]|위로|오버|↑|\+|~$|plus\b|or (?:more|above|over|higher)|and (?:up|above|over)\b|minimum)/,
 };
 
 // "Not over 30k" and "3만원 넘지 않는" turn a lower bound into an upper one.
@@ -23,7 +23,7 @@ const NEGATED_LOWER_BOUND = {
 	prefix:
 		/\b(?:no|not|nothing|never|dont|doesnt|cant|cannot|wont|shouldnt|without|avoid)(?: (?:want|wanna|to|spend|spending|pay|paying|go|going|cost|costs|costing|be|afford|anything|much|really|looking|trying|willing|do|have|that|places?|bars?|a|penny|won))* (?:over|above|beyond|past|exceed(?:ing)?|(?:more|higher|pricier|more expensive) than) ?$/,
 	suffix:
-		/^[은는이가을를도]? ?(?:넘(?:지|기지|어가지|진)|(?:이상|초과|넘|보다 ?비[싸싼])[가-힣]{0,4}?(?: ?(?:곳|데|집|거|건|것|가격|쓰기|쓰고)[은는]?)? ?(?:좀 ?|너무 ?|절대 ?)?(?:안 ?[돼되됨써쓰]|않|못|싫|말고|빼|제외|부담|무리|곤란|힘들|비싸|별로|아닌|사절|금지|패스|노노|ㄴㄴ|x\b))/,
+		/^[은는이가을를도]? ?(?:넘(?:지|기지|어가지|진)|(?:이상|초과|넘|보다 ?비[싸싼])[가-힣]{0,4}?(?: ?(?:곳|데|집|거|건|것|가격|쓰기|쓰고)[은는]?)? ?(?:좀 ?|너무 ?|절대 ?)?(?:안 ?[돼되됨써쓰]|않|못|싫|말고|빼|제외|부담|무리|곤란|힘들|비싸|별로|아닌|사절|금지|좀(?! ?(?:고급|좋|비싼))|패스|노노|ㄴㄴ|x\b))/,
 };
 
 const REJECTION = {
