@@ -14,12 +14,15 @@ import Touchable from "../common/Touchable";
 /** The bottom padding that keeps the end of a list clear of the button. */
 export const MAP_TOGGLE_CLEARANCE = MIN_TARGET_SIZE + 2 * SPACING.lg;
 
-const MapToggleButton = () => {
+const MapToggleButton = ({ isFloating = false }) => {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
 	const styles = useStyles(createStyles);
 	return (
-		<Touchable onPress={() => navigation.navigate("Map")} style={styles.button}>
+		<Touchable
+			onPress={() => navigation.navigate("Map")}
+			style={[styles.button, isFloating && styles.floating]}
+		>
 			<Icon name="map" size={16} color="onInverseSurface" />
 			<AppText variant="bodyStrong" color="onInverseSurface">
 				{t("home.map")}
@@ -30,9 +33,8 @@ const MapToggleButton = () => {
 
 const createStyles = (colors) =>
 	StyleSheet.create({
+		floating: { position: "absolute", bottom: SPACING.lg },
 		button: {
-			position: "absolute",
-			bottom: SPACING.lg,
 			alignSelf: "center",
 			minHeight: MIN_TARGET_SIZE,
 			flexDirection: "row",

@@ -23,6 +23,7 @@ const HomeScreen = () => {
 	const { data: bars, error, refetch } = useFilteredBars();
 	const [sort, setSort] = useState(BarSort.DISTANCE);
 	const now = useNow();
+	const hasBars = bars?.length > 0;
 	const sortedBars = useMemo(
 		() => bars && sortBars(bars, sort, now),
 		[bars, sort, now],
@@ -52,10 +53,12 @@ const HomeScreen = () => {
 					/>
 				}
 				emptyState={<NoBarsState />}
+				// Floating, it would cover the empty state's text on a small phone.
+				ListFooterComponent={hasBars ? null : <MapToggleButton />}
 				style={styles.list}
-				contentContainerStyle={styles.content}
+				contentContainerStyle={[styles.content, hasBars && styles.clearance]}
 			/>
-			{bars?.length > 0 && <MapToggleButton />}
+			{hasBars && <MapToggleButton isFloating />}
 		</Screen>
 	);
 };
@@ -63,7 +66,8 @@ const HomeScreen = () => {
 const createStyles = (colors) =>
 	StyleSheet.create({
 		list: { backgroundColor: colors.background },
-		content: { paddingTop: 0, paddingBottom: MAP_TOGGLE_CLEARANCE },
+		content: { paddingTop: 0 },
+		clearance: { paddingBottom: MAP_TOGGLE_CLEARANCE },
 	});
 
 export default HomeScreen;
