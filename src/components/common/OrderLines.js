@@ -4,8 +4,12 @@ import AppText from "./AppText";
 import Row from "./Row";
 import Stack from "./Stack";
 
-/** An order's items and its note. */
-const OrderLines = ({ order, shouldShowPrices = false }) => (
+/** An order's items and its note, which by default stands out for staff. */
+const OrderLines = ({
+	order,
+	shouldShowPrices = false,
+	noteColor = "error",
+}) => (
 	<Stack gap="xs">
 		{order.items.map(({ menuItemId, name, qty, unitPrice }) => (
 			<Row key={menuItemId} gap="sm" accessible style={styles.line}>
@@ -19,7 +23,7 @@ const OrderLines = ({ order, shouldShowPrices = false }) => (
 			</Row>
 		))}
 		{Boolean(order.note) && (
-			<AppText variant="caption" color="error">
+			<AppText variant="caption" color={noteColor}>
 				{order.note}
 			</AppText>
 		)}

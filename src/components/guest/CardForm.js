@@ -8,13 +8,12 @@ import { StyleSheet } from "react-native";
 import { useCreditCardForm } from "react-native-credit-card-input";
 import { useNow } from "../../queries/clock";
 import { useRegisterCard } from "../../queries/paymentMethods";
-import { getErrorMessage } from "../../utils/errors";
 import { showSuccessToast } from "../../utils/toast";
 import Button from "../common/Button";
 import DiscardGuard from "../common/DiscardGuard";
+import ErrorNotice from "../common/ErrorNotice";
 import FormContent from "../common/FormContent";
 import FormField from "../common/FormField";
-import Notice from "../common/Notice";
 import Row from "../common/Row";
 import Stack from "../common/Stack";
 import IconCaption from "./IconCaption";
@@ -63,13 +62,7 @@ const CardForm = ({ header }) => {
 
 	const footer = (
 		<>
-			{registration.error && (
-				<Notice
-					tone="error"
-					icon="alert-circle"
-					title={getErrorMessage(registration.error)}
-				/>
-			)}
+			<ErrorNotice error={registration.error} />
 			<Button
 				label={t("cards.submit")}
 				isLoading={registration.isPending || registration.isSuccess}

@@ -1,21 +1,18 @@
-import { displayNameSchema } from "@hanjari/functions/domain/users";
 import { useFormik } from "formik";
 import { useTranslation } from "react-i18next";
-import { object } from "yup";
 import { useSetDisplayName } from "../../queries/account";
-import { getFormErrors } from "../../utils/formValidation";
 import Button from "../common/Button";
-import FormField from "../common/FormField";
+import DisplayNameField, {
+	getDisplayNameErrors,
+} from "../common/DisplayNameField";
 import Sheet from "../common/Sheet";
-
-const nameSchema = object({ displayName: displayNameSchema });
 
 const DisplayNameSheet = ({ displayName, onClose }) => {
 	const { t } = useTranslation();
 	const nameChange = useSetDisplayName();
 	const form = useFormik({
 		initialValues: { displayName },
-		validate: (values) => getFormErrors(nameSchema, values),
+		validate: getDisplayNameErrors,
 		onSubmit: (values) => nameChange.mutate(values, { onSuccess: onClose }),
 	});
 
@@ -29,13 +26,7 @@ const DisplayNameSheet = ({ displayName, onClose }) => {
 
 	return (
 		<Sheet title={t("myPage.editName")} footer={footer} onClose={onClose}>
-			<FormField
-				form={form}
-				name="displayName"
-				label={t("ageGate.name")}
-				hint={t("ageGate.nameHint")}
-				autoComplete="name"
-			/>
+			<DisplayNameField form={form} />
 		</Sheet>
 	);
 };

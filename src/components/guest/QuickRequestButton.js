@@ -64,7 +64,6 @@ const createStyles = (colors) =>
 			flex: 1,
 			alignSelf: "stretch",
 			alignItems: "center",
-			justifyContent: "center",
 			gap: 0,
 			paddingHorizontal: SPACING.xs,
 			paddingVertical: SPACING.sm,

@@ -34,7 +34,7 @@ const RatingInput = ({ rating, error, onChange }) => {
 						count={MAX_RATING}
 						defaultRating={rating}
 						selectedColor={colors.star}
-						unSelectedColor={colors.border}
+						unSelectedColor={colors.outline}
 						starImage={ILLUSTRATIONS.star}
 						onFinishRating={onChange}
 					/>

@@ -32,7 +32,7 @@ const ReceiptOrderCard = ({ order, isTableOpen }) => {
 				</AppText>
 				<OrderStatusBadge order={order} />
 			</Row>
-			<OrderLines order={order} shouldShowPrices />
+			<OrderLines order={order} shouldShowPrices noteColor="onSurfaceVariant" />
 			<Divider />
 			<Stack gap="xs">
 				<AmountRow

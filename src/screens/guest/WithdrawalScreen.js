@@ -38,6 +38,12 @@ const Withdrawal = ({ activeReservations, pendingOrders }) => {
 	// A refund can leave the balance negative.
 	const points = formatPoints(Math.max(0, user.pointsBalance));
 
+	// An open sheet would receive the success toast, then unmount with it at sign-out.
+	const confirmWithdrawal = () => {
+		setIsConfirming(false);
+		withdrawal.mutate();
+	};
+
 	return (
 		<>
 			<ScrollContent>
@@ -64,8 +70,7 @@ const Withdrawal = ({ activeReservations, pendingOrders }) => {
 					title={t("withdrawal.confirmTitle")}
 					message={t("withdrawal.confirmMessage", { points })}
 					confirmLabel={t("withdrawal.confirm")}
-					isLoading={withdrawal.isPending}
-					onConfirm={withdrawal.mutate}
+					onConfirm={confirmWithdrawal}
 					onClose={() => setIsConfirming(false)}
 				/>
 			)}
