@@ -9,6 +9,7 @@ import Screen from "../../components/common/Screen";
 import ScreenHeader from "../../components/common/ScreenHeader";
 import ScrollContent from "../../components/common/ScrollContent";
 import CalendarDay from "../../components/owner/CalendarDay";
+import CalendarSkeleton from "../../components/owner/CalendarSkeleton";
 import CancelByBarSheet from "../../components/owner/CancelByBarSheet";
 import ClosedDateFooter from "../../components/owner/ClosedDateFooter";
 import GuestCard from "../../components/owner/GuestCard";
@@ -48,7 +49,10 @@ const ClosedDatesScreen = () => {
 	if (!reservationsQuery.data) {
 		return (
 			<Screen header={header}>
-				<QueryFallback query={reservationsQuery} />
+				<QueryFallback
+					query={reservationsQuery}
+					skeleton={<CalendarSkeleton />}
+				/>
 			</Screen>
 		);
 	}
