@@ -21,6 +21,7 @@ const SWEEP_NAMES = [
 	"reconcileOrders",
 	"retryCardRemovals",
 	"retryWithdrawals",
+	"finishAbandonedImports",
 ];
 
 const defineControl = (fields, handler) =>

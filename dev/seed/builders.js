@@ -39,6 +39,7 @@ export const buildUser = (fields) => ({
 		language: Language.ENGLISH,
 		memberCode: randomUUID().slice(0, 8).toUpperCase(),
 		now: CREATED_AT,
+		...fields,
 	}),
 	...fields,
 });

@@ -8,7 +8,7 @@ import { createRandom } from "../random.js";
 import { buildBar, buildDailyHours, buildMenuItem } from "./builders.js";
 import content from "./content.json" with { type: "json" };
 import { seedBarPhotos } from "./photos.js";
-import { addRecord } from "./seedWriter.js";
+import { addBar, addRecord } from "./seedWriter.js";
 
 /** The demo owner's bar never closes, so a visit can be walked at any hour. */
 export const TOUR_BAR_NAME = "달빛한잔";
@@ -95,9 +95,9 @@ const addPublicReviews = (seed, bar) => {
 	);
 };
 
-const addBar = async (seed, draft) => {
+const addDemoBar = async (seed, draft) => {
 	const reviews = addPublicReviews(seed, draft);
-	const bar = addRecord(seed, "bars", {
+	const bar = addBar(seed, {
 		...draft,
 		photos: await seedBarPhotos(
 			seed.firestore,
@@ -121,6 +121,6 @@ export const addDemoBars = (seed) => {
 		),
 	);
 	return Promise.all(
-		entries.map(buildDemoBar).map((draft) => addBar(seed, draft)),
+		entries.map(buildDemoBar).map((draft) => addDemoBar(seed, draft)),
 	);
 };

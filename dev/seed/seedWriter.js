@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { ACTIVE_RESERVATION_STATUSES } from "../../functions/domain/enums.js";
 import { listHeldSlots } from "../../functions/domain/seats.js";
+import { writeBar } from "../../functions/repositories/bars.js";
 import { writeOrder } from "../../functions/repositories/orders.js";
 import { writeReservation } from "../../functions/repositories/reservationDocuments.js";
 import { incrementSeats } from "../../functions/repositories/seatDays.js";
@@ -35,4 +36,9 @@ export const addReservation = (seed, reservation) => {
 export const addOrder = (seed, order) => {
 	writeOrder(seed, seed.batch, order);
 	return order;
+};
+
+export const addBar = (seed, bar) => {
+	writeBar(seed, seed.batch, bar);
+	return bar;
 };

@@ -1,4 +1,5 @@
 import { Language } from "@hanjari/functions/domain/enums";
+import { formatKrw, formatNumber } from "@hanjari/functions/domain/numberText";
 import {
 	MINUTE_MS,
 	toInstant,
@@ -11,11 +12,7 @@ import i18n from "../config/i18n";
 // Times are Seoul's, whatever the device's zone. A component that uses these
 // also calls useTranslation, which renders it again when the language changes.
 
-const numberFormat = new Intl.NumberFormat("en-US");
-
-export const formatNumber = (value) => numberFormat.format(value);
-
-export const formatKrw = (amountKrw) => `₩${formatNumber(amountKrw)}`;
+export { formatKrw, formatNumber };
 
 export const formatPoints = (points) => `${formatNumber(points)}P`;
 

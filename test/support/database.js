@@ -12,6 +12,7 @@ import {
 } from "../../dev/seed/builders.js";
 import { seedBarPhotos } from "../../dev/seed/photos.js";
 import {
+	addBar,
 	addOrder,
 	addRecord,
 	addReservation,
@@ -53,7 +54,7 @@ export const createDatabase = ({ firestore }) => {
 	const seedBar = async ({ photoCount = 0, ...fields } = {}) => {
 		const bar = buildBar(fields);
 		bar.photos.push(...(await seedBarPhotos(firestore, bar, photoCount)));
-		await seedRecord("bars", bar);
+		await commitSeed((seed) => addBar(seed, bar));
 		await updateCatalog(firestore, [bar.id]);
 		return bar;
 	};
