@@ -65,6 +65,8 @@ export default {
 		createNodeProject("functions", ["<rootDir>/test/functions/**/*.test.js"]),
 		createPhoneProject("ios", iosPreset, ACCEPTANCE_OPTIONS),
 		createPhoneProject("android", androidPreset, ACCEPTANCE_OPTIONS),
-		createNodeProject("browser", ["<rootDir>/test/browser/**/*.test.js"]),
+		createNodeProject("browser", ["<rootDir>/test/browser/**/*.test.js"], {
+			globalSetup: "<rootDir>/test/support/buildBackOffice.js",
+		}),
 	],
 };

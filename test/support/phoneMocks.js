@@ -1,3 +1,4 @@
+import { Agent } from "node:http";
 import { setUpTests } from "react-native-reanimated";
 import XMLHttpRequest from "xhr2";
 
@@ -8,6 +9,8 @@ globalThis.XMLHttpRequest = class extends XMLHttpRequest {
 		super.send(body || undefined);
 	}
 };
+// The emulator resets a reused connection.
+XMLHttpRequest.nodejsSet({ httpAgent: new Agent({ keepAlive: false }) });
 
 jest.mock("react-native-worklets", () =>
 	jest.requireActual("react-native-worklets/src/mock"),

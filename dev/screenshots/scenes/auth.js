@@ -1,4 +1,4 @@
-const pressButton = (page, name) => page.getByRole("button", { name }).click();
+import { pressButton } from "../interactions.js";
 
 export const captureSignIn = async ({ page, callApp, captureScreen }) => {
 	await captureScreen("auth/sign-in");
