@@ -1,8 +1,9 @@
 // Runs empty emulators until Ctrl-C, so that one test file can be run many times.
 import { startEmulators } from "./runner/emulators.js";
+import { runScript } from "./runner/script.js";
 
-const emulators = await startEmulators();
-console.log(`Emulators are ready; log: ${emulators.logPath}`);
-
-process.once("SIGINT", emulators.stop);
-process.once("SIGTERM", emulators.stop);
+await runScript(async () => {
+	const { logPath } = await startEmulators();
+	console.log(`Emulators are ready; log: ${logPath}`);
+	await new Promise(() => {});
+});

@@ -2,6 +2,7 @@ import { spawn } from "node:child_process";
 import { once } from "node:events";
 import { mkdirSync, openSync, readFileSync } from "node:fs";
 import { setTimeout as delay } from "node:timers/promises";
+import { SetupError, trackServer } from "./script.js";
 
 const LOG_DIRECTORY = ".local/logs";
 const START_TIMEOUT_MS = 300_000;
@@ -32,20 +33,21 @@ export const startServer = async ({
 	const exitPromise = once(child, "exit");
 	const interruptChild = () => child.killed || child.kill("SIGINT");
 	process.once("exit", interruptChild);
-
-	const deadlineMs = Date.now() + START_TIMEOUT_MS;
-	while (!readFileSync(logPath, "utf8").includes(readyText)) {
-		if (child.exitCode !== null || Date.now() > deadlineMs) {
-			throw new Error(`${name} did not start; see ${logPath}`);
-		}
-		await delay(POLL_INTERVAL_MS);
-	}
-
-	return {
+	const server = {
 		logPath,
 		stop: async () => {
 			interruptChild();
 			await exitPromise;
 		},
 	};
+	trackServer(server);
+
+	const deadlineMs = Date.now() + START_TIMEOUT_MS;
+	while (!readFileSync(logPath, "utf8").includes(readyText)) {
+		if (child.exitCode !== null || Date.now() > deadlineMs) {
+			throw new SetupError(`${name} did not start; see ${logPath}`);
+		}
+		await delay(POLL_INTERVAL_MS);
+	}
+	return server;
 };

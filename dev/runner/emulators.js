@@ -1,5 +1,6 @@
 import { mkdirSync, writeFileSync } from "node:fs";
 import { resolve } from "node:path";
+import { omit } from "es-toolkit";
 import firebaseConfig from "../../firebase.dev.json" with { type: "json" };
 import {
 	getEmulatorFunctionsUrl,
@@ -8,6 +9,8 @@ import {
 	PROJECT_ID,
 } from "../addresses.js";
 import { startServer } from "./childProcess.js";
+import { assertPortsFree, assertPrerequisites } from "./preflight.js";
+import { SetupError } from "./script.js";
 
 // The CLI takes ports and hosts only from a file, which must sit beside the rules.
 const writeLocalConfig = (host, ports) => {
@@ -36,6 +39,9 @@ export const startEmulators = async ({
 	extraArgs = [],
 } = {}) => {
 	const ports = getPorts();
+	assertPrerequisites();
+	await assertPortsFree(omit(ports, ["app", "admin"]));
+
 	// The CLI finds a running stack through a file in the temporary directory.
 	const temporaryDirectory = resolve(`.local/tmp/${ports.firestore}`);
 	mkdirSync(temporaryDirectory, { recursive: true });
@@ -55,6 +61,7 @@ export const startEmulators = async ({
 		],
 		env: {
 			TMPDIR: temporaryDirectory,
+			TZ: "UTC",
 			METADATA_SERVER_DETECTION: "none",
 			FUNCTIONS_DISCOVERY_TIMEOUT: "120",
 			npm_config_offline: "true",
@@ -66,6 +73,8 @@ export const startEmulators = async ({
 	// The CLI reports that it is ready even when the functions failed to load.
 	const response = await fetch(`${getEmulatorFunctionsUrl()}/devCheckHealth`);
 	if (!response.ok)
-		throw new Error(`The functions did not load; see ${emulators.logPath}`);
+		throw new SetupError(
+			`The functions did not load; see ${emulators.logPath}`,
+		);
 	return emulators;
 };

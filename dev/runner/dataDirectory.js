@@ -1,0 +1,2 @@
+/** Where the emulators of `npm run dev` keep their data between runs. */
+export const DATA_DIRECTORY = ".local/data";
