@@ -1,7 +1,7 @@
+import { expectRefusal } from "../support/refusals.js";
 import { DEFAULT_NOW } from "../support/time.js";
 import {
 	BAR,
-	expectRefusal,
 	GUEST,
 	OWNER,
 	REVIEW_TEXT,

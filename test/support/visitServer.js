@@ -125,6 +125,3 @@ export const setUpVisitServer = () => {
 		},
 	});
 };
-
-export const expectRefusal = (callPromise, code, details) =>
-	expect(callPromise).rejects.toMatchObject({ details: { code, ...details } });

@@ -3,6 +3,7 @@ import { buildBar } from "../../../dev/seed/builders.js";
 import { barSchema } from "../../../functions/domain/bars.js";
 import { addDays } from "../../../functions/domain/seoulTime.js";
 import { setUpOperatorServer } from "../../support/operatorServer.js";
+import { expectRefusal } from "../../support/refusals.js";
 import { FRIDAY, getFridayTime } from "../../support/time.js";
 
 const server = setUpOperatorServer();
@@ -43,23 +44,17 @@ test("applies a repeated creation to the same bar", async () => {
 });
 
 test("refuses a new bar with missing fields", async () => {
-	await expect(createBar({ name: "달빛한잔" })).rejects.toMatchObject({
-		details: { code: "INVALID_PAYLOAD" },
-	});
+	await expectRefusal(createBar({ name: "달빛한잔" }), "INVALID_PAYLOAD");
 });
 
 test("refuses a bar before the stations are imported", async () => {
 	await server.firestore.doc("catalog/stations").delete();
 
-	await expect(createBar()).rejects.toMatchObject({
-		details: { code: "NOT_FOUND", reason: "stations" },
-	});
+	await expectRefusal(createBar(), "NOT_FOUND", { reason: "stations" });
 });
 
 test("refuses to edit a missing bar", async () => {
-	await expect(editBar({ id: "missing" }, { seats: 4 })).rejects.toMatchObject({
-		details: { code: "NOT_FOUND" },
-	});
+	await expectRefusal(editBar({ id: "missing" }, { seats: 4 }), "NOT_FOUND");
 });
 
 test("adds a bar to the catalog when it is published", async () => {
@@ -142,9 +137,7 @@ test("refuses a 61st closed date", async () => {
 
 	const savePromise = editBar(bar, {}, { addedClosedDates: ["2027-12-25"] });
 
-	await expect(savePromise).rejects.toMatchObject({
-		details: { code: "CLOSED_DATE_LIMIT_REACHED", limit: 60 },
-	});
+	await expectRefusal(savePromise, "CLOSED_DATE_LIMIT_REACHED", { limit: 60 });
 });
 
 const MONDAY_HOURS = { weekday: 1, opens: "18:00", closes: "02:00" };
@@ -163,9 +156,7 @@ test.each([
 ])("refuses the change %j", async (changes) => {
 	const bar = await server.seedBar();
 
-	await expect(editBar(bar, changes)).rejects.toMatchObject({
-		details: { code: "INVALID_PAYLOAD" },
-	});
+	await expectRefusal(editBar(bar, changes), "INVALID_PAYLOAD");
 });
 
 test("sends a seat alert when added seats free its time", async () => {

@@ -1,5 +1,6 @@
 import { sortBy } from "es-toolkit";
 import { setUpOperatorServer } from "../../support/operatorServer.js";
+import { expectRefusal } from "../../support/refusals.js";
 
 const server = setUpOperatorServer();
 
@@ -42,9 +43,7 @@ test("refuses an item of a missing bar", async () => {
 		...NEW_ITEM,
 	});
 
-	await expect(savePromise).rejects.toMatchObject({
-		details: { code: "NOT_FOUND" },
-	});
+	await expectRefusal(savePromise, "NOT_FOUND");
 });
 
 test("keeps an item sold out when its price changes", async () => {
@@ -62,18 +61,14 @@ test.each([99, 10_000_001, 9000.5])("refuses priceKrw=%d", async (priceKrw) => {
 	const bar = await server.seedBar();
 	const menuItem = await server.seedMenuItem(bar);
 
-	await expect(changePrice(bar, menuItem, priceKrw)).rejects.toMatchObject({
-		details: { code: "INVALID_PAYLOAD" },
-	});
+	await expectRefusal(changePrice(bar, menuItem, priceKrw), "INVALID_PAYLOAD");
 });
 
 test("refuses to edit an item through another bar", async () => {
 	const menuItem = await server.seedMenuItem(await server.seedBar());
 	const otherBar = await server.seedBar();
 
-	await expect(changePrice(otherBar, menuItem, 9500)).rejects.toMatchObject({
-		details: { code: "NOT_FOUND" },
-	});
+	await expectRefusal(changePrice(otherBar, menuItem, 9500), "NOT_FOUND");
 });
 
 test("does not restore a removed item on an edit", async () => {
@@ -81,9 +76,7 @@ test("does not restore a removed item on an edit", async () => {
 	const menuItem = await server.seedMenuItem(bar);
 	await server.callAsOperator("removeMenuItem", { menuItemId: menuItem.id });
 
-	await expect(changePrice(bar, menuItem, 9500)).rejects.toMatchObject({
-		details: { code: "NOT_FOUND" },
-	});
+	await expectRefusal(changePrice(bar, menuItem, 9500), "NOT_FOUND");
 });
 
 test("accepts the removal of an item that is already gone", async () => {

@@ -1,5 +1,6 @@
 import { pick } from "es-toolkit";
 import { setUpOperatorServer } from "../../support/operatorServer.js";
+import { expectRefusal } from "../../support/refusals.js";
 
 const server = setUpOperatorServer();
 
@@ -70,9 +71,7 @@ test.each([
 test("refuses an owner for a missing bar", async () => {
 	await seedMember();
 
-	await expect(assignOwner({ id: "missing" })).rejects.toMatchObject({
-		details: { code: "NOT_FOUND" },
-	});
+	await expectRefusal(assignOwner({ id: "missing" }), "NOT_FOUND");
 });
 
 test("keeps the claims equal to the document when two assignments race", async () => {
@@ -102,7 +101,5 @@ test.each([
 	const bar = await server.seedBar();
 	const member = await seedMember(fields);
 
-	await expect(revokeOwner(bar, member)).rejects.toMatchObject({
-		details: { code: "NOT_FOUND" },
-	});
+	await expectRefusal(revokeOwner(bar, member), "NOT_FOUND");
 });

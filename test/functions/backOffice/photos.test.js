@@ -1,5 +1,6 @@
 import { range } from "es-toolkit";
 import { setUpOperatorServer } from "../../support/operatorServer.js";
+import { expectRefusal } from "../../support/refusals.js";
 
 const server = setUpOperatorServer();
 
@@ -52,23 +53,17 @@ test.each([
 ])("refuses %s", async (_description, bytes) => {
 	const bar = await server.seedBar();
 
-	await expect(uploadPhoto(bar, bytes)).rejects.toMatchObject({
-		details: { code: "PHOTO_INVALID" },
-	});
+	await expectRefusal(uploadPhoto(bar, bytes), "PHOTO_INVALID");
 });
 
 test("refuses an eleventh photo", async () => {
 	const bar = await server.seedBar({ photos: range(10).map(String) });
 
-	await expect(uploadPhoto(bar)).rejects.toMatchObject({
-		details: { code: "PHOTO_LIMIT_REACHED", limit: 10 },
-	});
+	await expectRefusal(uploadPhoto(bar), "PHOTO_LIMIT_REACHED", { limit: 10 });
 });
 
 test("refuses a photo of a missing bar", async () => {
-	await expect(uploadPhoto({ id: "missing" })).rejects.toMatchObject({
-		details: { code: "NOT_FOUND" },
-	});
+	await expectRefusal(uploadPhoto({ id: "missing" }), "NOT_FOUND");
 });
 
 test("deletes a photo with its bytes", async () => {

@@ -1,6 +1,7 @@
 import { sortBy } from "es-toolkit";
 import { seedFaq, seedInquiry } from "../../support/backOfficeData.js";
 import { setUpOperatorServer } from "../../support/operatorServer.js";
+import { expectRefusal } from "../../support/refusals.js";
 
 const server = setUpOperatorServer();
 
@@ -48,15 +49,14 @@ describe("answerInquiry", () => {
 		const inquiry = await seedInquiry(server, await server.seedUser());
 		await answerInquiry(inquiry);
 
-		await expect(answerInquiry(inquiry, "다른 답변")).rejects.toMatchObject({
-			details: { code: "ILLEGAL_TRANSITION" },
-		});
+		await expectRefusal(
+			answerInquiry(inquiry, "다른 답변"),
+			"ILLEGAL_TRANSITION",
+		);
 	});
 
 	test("refuses a missing inquiry", async () => {
-		await expect(answerInquiry({ id: "missing" })).rejects.toMatchObject({
-			details: { code: "NOT_FOUND" },
-		});
+		await expectRefusal(answerInquiry({ id: "missing" }), "NOT_FOUND");
 	});
 });
 
@@ -85,9 +85,7 @@ describe("FAQs", () => {
 			changes: KOREAN_TEXT,
 		});
 
-		await expect(savePromise).rejects.toMatchObject({
-			details: { code: "INVALID_PAYLOAD" },
-		});
+		await expectRefusal(savePromise, "INVALID_PAYLOAD");
 	});
 
 	test("keeps the English text when the Korean text changes", async () => {
@@ -112,9 +110,7 @@ describe("FAQs", () => {
 			changes: KOREAN_TEXT,
 		});
 
-		await expect(savePromise).rejects.toMatchObject({
-			details: { code: "NOT_FOUND" },
-		});
+		await expectRefusal(savePromise, "NOT_FOUND");
 	});
 
 	test("accepts the deletion of a question that is already gone", async () => {

@@ -6,12 +6,12 @@ import {
 	GatewayMode,
 } from "../../../dev/fakes/fakePaymentGateway.js";
 import { buildPaymentMethod } from "../../../dev/seed/builders.js";
+import { expectRefusal } from "../../support/refusals.js";
 import { DEFAULT_NOW } from "../../support/time.js";
 import {
 	BAR,
 	CARD,
 	CARD_PAYLOAD,
-	expectRefusal,
 	GUEST,
 	setUpVisitServer,
 } from "../../support/visitServer.js";

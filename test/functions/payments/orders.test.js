@@ -1,8 +1,8 @@
 import { GatewayMode } from "../../../dev/fakes/fakePaymentGateway.js";
 import { buildOrderLine } from "../../../dev/seed/builders.js";
+import { expectRefusal } from "../../support/refusals.js";
 import {
 	BAR,
-	expectRefusal,
 	GUEST,
 	MENU_ITEM,
 	ORDER_ID,

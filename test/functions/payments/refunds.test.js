@@ -1,7 +1,7 @@
 import { GatewayMode } from "../../../dev/fakes/fakePaymentGateway.js";
 import { buildOrderLine } from "../../../dev/seed/builders.js";
+import { expectRefusal } from "../../support/refusals.js";
 import {
-	expectRefusal,
 	GUEST,
 	MENU_ITEM,
 	ORDER_ID,

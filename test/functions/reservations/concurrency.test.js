@@ -1,9 +1,9 @@
 import { countBy, identity, range } from "es-toolkit";
+import { getOutcome } from "../../support/refusals.js";
 import { getFridayTime } from "../../support/time.js";
 import {
 	BAR,
 	buildGuest,
-	getOutcome,
 	OTHER_GUEST,
 	setUpReservationServer,
 } from "./fixture.js";

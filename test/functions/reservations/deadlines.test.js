@@ -1,5 +1,6 @@
+import { getOutcome } from "../../support/refusals.js";
 import { getFridayTime, getSaturdayTime } from "../../support/time.js";
-import { getOutcome, setUpReservationServer } from "./fixture.js";
+import { setUpReservationServer } from "./fixture.js";
 
 // A seeded reservation was requested at 17:00 for 20:00.
 const server = setUpReservationServer();

@@ -2,7 +2,6 @@ import { randomUUID } from "node:crypto";
 import { buildBar, buildUser } from "../../../dev/seed/builders.js";
 import { addRecord } from "../../../dev/seed/seedWriter.js";
 import { Role } from "../../../functions/domain/enums.js";
-import { getErrorCode } from "../../../functions/domain/errors.js";
 import { getTakenSeatCount } from "../../../functions/domain/seats.js";
 import { setUpServer } from "../../support/server.js";
 import { getFridayTime } from "../../support/time.js";
@@ -44,13 +43,6 @@ export const RESERVATION_ACTIONS = {
 	openTableSession: { caller: OWNER, payload: { seatLabel: "3" } },
 	closeTableSession: { caller: GUEST },
 };
-
-/** Resolves to "OK" or to the ErrorCode of the refusal, and rejects on any other failure. */
-export const getOutcome = (callPromise) =>
-	callPromise.then(
-		() => "OK",
-		(error) => getErrorCode(error) ?? Promise.reject(error),
-	);
 
 /** Extends setUpServer: each test starts with BAR and the four accounts above. */
 export const setUpReservationServer = () => {

@@ -1,9 +1,6 @@
 import { difference } from "es-toolkit";
-import {
-	getOutcome,
-	RESERVATION_ACTIONS,
-	setUpReservationServer,
-} from "./fixture.js";
+import { getOutcome } from "../../support/refusals.js";
+import { RESERVATION_ACTIONS, setUpReservationServer } from "./fixture.js";
 
 // The last two are the specific codes of an expired request and of a no-show.
 const WRONG_STATUS_CODES = [

@@ -4,14 +4,9 @@ import {
 	DAY_MINUTES,
 } from "../../../functions/domain/seoulTime.js";
 import { NO_PENALTY } from "../../../functions/domain/suspension.js";
+import { expectRefusal } from "../../support/refusals.js";
 import { FRIDAY, getFridayTime, getSaturdayTime } from "../../support/time.js";
-import {
-	BAR,
-	getOutcome,
-	GUEST,
-	OPERATOR,
-	setUpReservationServer,
-} from "./fixture.js";
+import { BAR, GUEST, OPERATOR, setUpReservationServer } from "./fixture.js";
 
 const NO_SHOW_AT = getFridayTime("20:30");
 
@@ -20,7 +15,7 @@ const server = setUpReservationServer();
 const addDaysToNoShow = (dayCount) =>
 	addMinutes(NO_SHOW_AT, dayCount * DAY_MINUTES);
 
-const missReservation = async (status = "confirmed", fields) => {
+const recordNoShow = async (status = "confirmed", fields) => {
 	const reservation = await server.seedGuestReservation(status, fields);
 	server.setNow(NO_SHOW_AT);
 	await server.runSweep("markNoShows");
@@ -44,7 +39,7 @@ test.each([
 	async (noShowCount, suspendedUntil, suspendedIndefinitely) => {
 		await server.updateGuest({ noShowCount: noShowCount - 1 });
 
-		await missReservation();
+		await recordNoShow();
 
 		expect(await server.getGuest()).toMatchObject({
 			noShowCount,
@@ -62,7 +57,7 @@ test.each([
 	async (noShowCount, untilMs) => {
 		await server.updateGuest({ noShowCount: noShowCount - 1 });
 
-		await missReservation();
+		await recordNoShow();
 
 		expect(await server.listRecords("notifications")).toContainEqual(
 			expect.objectContaining({
@@ -77,13 +72,13 @@ test.each([
 test("announces no suspension for a no-show between two steps", async () => {
 	await server.updateGuest({ noShowCount: 1 });
 
-	await missReservation();
+	await recordNoShow();
 
 	expect(await server.listNotifications()).toEqual(["guest:noShow"]);
 });
 
 test("counts a rejected cancellation request as a no-show", async () => {
-	await missReservation("cancelRequested", {
+	await recordNoShow("cancelRequested", {
 		cancelRejectedAt: getFridayTime("19:45"),
 	});
 
@@ -91,7 +86,7 @@ test("counts a rejected cancellation request as a no-show", async () => {
 });
 
 test("counts a no-show in the bar's daily report", async () => {
-	await missReservation();
+	await recordNoShow();
 
 	expect(await getDailyNoShowCount()).toBe(1);
 });
@@ -101,7 +96,7 @@ test("keeps a suspended guest's other reservations", async () => {
 		startAt: getFridayTime("23:00"),
 	});
 
-	await missReservation();
+	await recordNoShow();
 
 	expect(await server.getStatus(laterReservation)).toBe("confirmed");
 });
@@ -113,7 +108,7 @@ test.each([
 ])("cancels without a penalty when the bar %s", async (_, barFields) => {
 	await server.updateBar(barFields);
 
-	const reservation = await missReservation();
+	const reservation = await recordNoShow();
 
 	expect(await server.getReservation(reservation)).toMatchObject({
 		status: "cancelled",
@@ -138,7 +133,7 @@ test.each([1, 10])(
 	"lifting the suspension of no-show number %i keeps the count",
 	async (noShowCount) => {
 		await server.updateGuest({ noShowCount: noShowCount - 1 });
-		await missReservation();
+		await recordNoShow();
 
 		await server.callAs(OPERATOR, "liftSuspension", { userId: GUEST.id });
 
@@ -150,20 +145,20 @@ test.each([1, 10])(
 );
 
 test("voiding a no-show lowers the count and ends its suspension", async () => {
-	await voidNoShow(await missReservation());
+	await voidNoShow(await recordNoShow());
 
 	expect(await server.getGuest()).toMatchObject(NO_PENALTY);
 });
 
 test("voiding a no-show takes it out of the bar's daily report", async () => {
-	await voidNoShow(await missReservation());
+	await voidNoShow(await recordNoShow());
 
 	expect(await getDailyNoShowCount()).toBe(0);
 });
 
 test("voiding a no-show twice lowers the count once", async () => {
 	await server.updateGuest({ noShowCount: 2 });
-	const reservation = await missReservation();
+	const reservation = await recordNoShow();
 	await voidNoShow(reservation);
 
 	await voidNoShow(reservation);
@@ -174,5 +169,5 @@ test("voiding a no-show twice lowers the count once", async () => {
 test("refuses to void a reservation that is not a no-show", async () => {
 	const reservation = await server.seedGuestReservation("completed");
 
-	expect(await getOutcome(voidNoShow(reservation))).toBe("ILLEGAL_TRANSITION");
+	await expectRefusal(voidNoShow(reservation), "ILLEGAL_TRANSITION");
 });

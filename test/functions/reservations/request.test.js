@@ -4,6 +4,7 @@ import {
 	addMinutes,
 	DAY_MINUTES,
 } from "../../../functions/domain/seoulTime.js";
+import { expectRefusal, getOutcome } from "../../support/refusals.js";
 import {
 	DEFAULT_NOW,
 	FRIDAY,
@@ -12,7 +13,6 @@ import {
 } from "../../support/time.js";
 import {
 	BAR,
-	getOutcome,
 	GUEST,
 	OTHER_GUEST,
 	setUpReservationServer,
@@ -157,8 +157,8 @@ test("names the limit of 10 active reservations", async () => {
 		),
 	);
 
-	await expect(server.sendRequest()).rejects.toMatchObject({
-		details: { code: "RESERVATION_LIMIT_REACHED", limit: 10 },
+	await expectRefusal(server.sendRequest(), "RESERVATION_LIMIT_REACHED", {
+		limit: 10,
 	});
 });
 

@@ -1,9 +1,9 @@
 import { range } from "es-toolkit";
 import { getSeatDayId } from "../../../functions/domain/seats.js";
+import { getOutcome } from "../../support/refusals.js";
 import { FRIDAY, getFridayTime } from "../../support/time.js";
 import {
 	BAR,
-	getOutcome,
 	OTHER_GUEST,
 	OWNER,
 	setUpReservationServer,

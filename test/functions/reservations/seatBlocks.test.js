@@ -1,5 +1,6 @@
+import { getOutcome } from "../../support/refusals.js";
 import { getFridayTime } from "../../support/time.js";
-import { getOutcome, OWNER, setUpReservationServer } from "./fixture.js";
+import { OWNER, setUpReservationServer } from "./fixture.js";
 
 const server = setUpReservationServer();
 

@@ -1,9 +1,9 @@
 import { buildDailyHours, buildMenuItem } from "../../../dev/seed/builders.js";
 import { toInstant } from "../../../functions/domain/seoulTime.js";
+import { expectRefusal } from "../../support/refusals.js";
 import { getFridayTime, getSaturdayTime } from "../../support/time.js";
 import {
 	BAR,
-	getOutcome,
 	GUEST,
 	OWNER,
 	setUpReservationServer,
@@ -103,7 +103,7 @@ test.each(["pending", "failed", "refunded"])(
 	async (status) => {
 		const order = await seedOrder({ status });
 
-		expect(await getOutcome(markOrderServed(order))).toBe("ORDER_NOT_PAID");
+		await expectRefusal(markOrderServed(order), "ORDER_NOT_PAID");
 	},
 );
 

@@ -1,8 +1,8 @@
+import { getOutcome } from "../../support/refusals.js";
 import { getFridayTime } from "../../support/time.js";
 import {
 	BAR,
 	BAR_POSITION,
-	getOutcome,
 	setUpReservationServer,
 	START_AT,
 } from "./fixture.js";
