@@ -1,4 +1,3 @@
-import { difference, union } from "es-toolkit";
 import { requireOperator } from "./access.js";
 import { defineCallable } from "./defineFunction.js";
 import {
@@ -6,34 +5,16 @@ import {
 	barSchema,
 	closedDatesSchema,
 	createInitialBarFields,
-	dropPastClosedDates,
+	mergeClosedDates,
 } from "./domain/bars.js";
 import { createEditSchema } from "./domain/edits.js";
 import { BarStatus } from "./domain/enums.js";
-import { DomainError, ErrorCode } from "./domain/errors.js";
-import { MAX_CLOSED_DATE_COUNT } from "./domain/limits.js";
 import { createEnumSchema, idSchema } from "./domain/schemas.js";
-import { getBarKeyRef, requireStations } from "./repositories/bars.js";
+import { writeBar } from "./repositories/bars.js";
 import { queueCatalogUpdate } from "./repositories/catalog.js";
 import { requireRecord } from "./repositories/records.js";
 import { sendDueSeatAlerts } from "./repositories/seatAlerts.js";
-
-// The owner edits closed dates too, so they arrive as additions and removals.
-const mergeClosedDates = ({ payload, now }, currentDates) => {
-	const keptDates = difference(currentDates, payload.removedClosedDates);
-	const dates = dropPastClosedDates(
-		union(keptDates, payload.addedClosedDates),
-		now,
-	);
-	if (dates.length > MAX_CLOSED_DATE_COUNT) {
-		throw new DomainError(
-			ErrorCode.CLOSED_DATE_LIMIT_REACHED,
-			`closedDates count=${dates.length} exceeds limit=${MAX_CLOSED_DATE_COUNT}`,
-			{ limit: MAX_CLOSED_DATE_COUNT },
-		);
-	}
-	return dates.sort();
-};
+import { requireStations } from "./repositories/stations.js";
 
 export const saveBar = defineCallable({
 	authorize: requireOperator,
@@ -52,15 +33,18 @@ export const saveBar = defineCallable({
 		await firestore.runTransaction(async (transaction) => {
 			const snapshot = await transaction.get(firestore.doc(`bars/${barId}`));
 			if (!isNew) requireRecord(snapshot);
-			const currentFields = snapshot.data() ?? createInitialBarFields(now);
-			const fields = {
-				...currentFields,
-				...changes,
-				closedDates: mergeClosedDates(context, currentFields.closedDates),
-			};
 
-			transaction.set(snapshot.ref, addDerivedBarFields(fields, stations, now));
-			transaction.set(getBarKeyRef(firestore, fields), { barId });
+			const currentFields = snapshot.data() ?? createInitialBarFields(now);
+			const closedDates = mergeClosedDates(
+				currentFields.closedDates,
+				{
+					addedDates: payload.addedClosedDates,
+					removedDates: payload.removedClosedDates,
+				},
+				now,
+			);
+			const bar = { id: barId, ...currentFields, ...changes, closedDates };
+			writeBar(context, transaction, addDerivedBarFields(bar, stations, now));
 			queueCatalogUpdate(context, transaction, [barId]);
 		});
 		await sendDueSeatAlerts(context, barId);

@@ -59,6 +59,7 @@ export const {
 	exchangeKakaoToken,
 	expireReservationRequests,
 	fanOutBarNotification,
+	finishAbandonedImports,
 	forwardAppleSignIn,
 	getServerTime,
 	importBars,

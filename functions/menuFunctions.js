@@ -1,11 +1,14 @@
-import { object } from "yup";
-import { requireOperator } from "./access.js";
+import { boolean, object } from "yup";
+import { requireOperator, requireOwner } from "./access.js";
 import { defineCallable } from "./defineFunction.js";
 import { createEditSchema, idOrderSchema } from "./domain/edits.js";
 import { menuItemSchema } from "./domain/menuItems.js";
 import { idSchema } from "./domain/schemas.js";
-import { getNextOrder, reorderDocuments } from "./repositories/ordering.js";
-import { getSnapshots, requireRecord } from "./repositories/records.js";
+import {
+	reorderDocuments,
+	saveOrderedDocument,
+} from "./repositories/ordering.js";
+import { requireRecord } from "./repositories/records.js";
 
 const queryMenuItems = (firestore, barId) =>
 	firestore.collection("menuItems").where("barId", "==", barId);
@@ -16,26 +19,17 @@ export const saveMenuItem = defineCallable({
 		barId: idSchema,
 		menuItemId: idSchema,
 	}),
-	handler: ({ firestore, payload: { barId, menuItemId, isNew, changes } }) =>
-		firestore.runTransaction(async (transaction) => {
-			const [barSnapshot, itemSnapshot] = await getSnapshots(
-				firestore,
-				transaction,
-				[`bars/${barId}`, `menuItems/${menuItemId}`],
-			);
-			requireRecord(barSnapshot);
-
-			if (isNew && !itemSnapshot.exists) {
-				const order = await getNextOrder(
-					transaction,
-					queryMenuItems(firestore, barId),
-				);
-				transaction.create(itemSnapshot.ref, { ...changes, barId, order });
-			} else {
-				requireRecord(itemSnapshot, { barId });
-				transaction.set(itemSnapshot.ref, changes, { merge: true });
-			}
-		}),
+	handler: async ({ firestore, payload: { barId, menuItemId, ...edit } }) => {
+		requireRecord(await firestore.doc(`bars/${barId}`).get());
+		await saveOrderedDocument(
+			{
+				query: queryMenuItems(firestore, barId),
+				ref: firestore.doc(`menuItems/${menuItemId}`),
+				ownership: { barId },
+			},
+			edit,
+		);
+	},
 });
 
 export const removeMenuItem = defineCallable({
@@ -51,4 +45,14 @@ export const reorderMenuItems = defineCallable({
 	schema: object({ barId: idSchema, menuItemIds: idOrderSchema }),
 	handler: ({ firestore, payload: { barId, menuItemIds } }) =>
 		reorderDocuments(queryMenuItems(firestore, barId), menuItemIds),
+});
+
+export const setMenuItemAvailability = defineCallable({
+	authorize: requireOwner,
+	schema: object({ menuItemId: idSchema, available: boolean().required() }),
+	handler: async ({ firestore, user, payload }) => {
+		const menuItemRef = firestore.doc(`menuItems/${payload.menuItemId}`);
+		requireRecord(await menuItemRef.get(), { barId: user.barId });
+		await menuItemRef.update({ available: payload.available });
+	},
 });

@@ -8,8 +8,7 @@ import { assertBelowLimit, DomainError, ErrorCode } from "./domain/errors.js";
 import { MAX_BAR_PHOTO_COUNT, MAX_PHOTO_BYTES } from "./domain/limits.js";
 import { PhotoSize } from "./domain/photos.js";
 import { createEnumSchema, idSchema } from "./domain/schemas.js";
-import { queueCatalogUpdate } from "./repositories/catalog.js";
-import { requireRecord } from "./repositories/records.js";
+import { updateBar } from "./repositories/bars.js";
 
 const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
 const PHOTO_ID_LENGTH = 20;
@@ -57,15 +56,9 @@ const decodeJpeg = (base64) => {
 
 /** `getPhotoIds` receives the bar's current photo ids and the transaction. */
 const updateBarPhotos = (context, getPhotoIds) =>
-	context.firestore.runTransaction(async (transaction) => {
-		const barRef = context.firestore.doc(`bars/${context.payload.barId}`);
-		const bar = requireRecord(await transaction.get(barRef));
-		transaction.update(barRef, {
-			photos: getPhotoIds(bar.photos, transaction),
-			updatedAt: context.now,
-		});
-		queueCatalogUpdate(context, transaction, [bar.id]);
-	});
+	updateBar(context, context.payload.barId, (bar, transaction) => ({
+		photos: getPhotoIds(bar.photos, transaction),
+	}));
 
 /** `full` and `thumbnail` are base64. The id derives from them, so a repeated upload adds nothing. */
 export const uploadBarPhoto = defineCallable({

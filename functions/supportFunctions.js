@@ -8,7 +8,10 @@ import { faqSchema } from "./domain/faqs.js";
 import { inquiryTextSchema } from "./domain/inquiries.js";
 import { idSchema } from "./domain/schemas.js";
 import { addUserNotification } from "./repositories/notifications.js";
-import { getNextOrder, reorderDocuments } from "./repositories/ordering.js";
+import {
+	reorderDocuments,
+	saveOrderedDocument,
+} from "./repositories/ordering.js";
 import { requireRecord } from "./repositories/records.js";
 
 export const answerInquiry = defineCallable({
@@ -51,20 +54,14 @@ export const answerInquiry = defineCallable({
 export const saveFaq = defineCallable({
 	authorize: requireOperator,
 	schema: createEditSchema(faqSchema).shape({ faqId: idSchema }),
-	handler: ({ firestore, payload: { faqId, isNew, changes } }) =>
-		firestore.runTransaction(async (transaction) => {
-			const snapshot = await transaction.get(firestore.doc(`faqs/${faqId}`));
-			if (isNew && !snapshot.exists) {
-				const order = await getNextOrder(
-					transaction,
-					firestore.collection("faqs"),
-				);
-				transaction.create(snapshot.ref, { ...changes, order });
-			} else {
-				requireRecord(snapshot);
-				transaction.set(snapshot.ref, changes, { merge: true });
-			}
-		}),
+	handler: ({ firestore, payload: { faqId, ...edit } }) =>
+		saveOrderedDocument(
+			{
+				query: firestore.collection("faqs"),
+				ref: firestore.doc(`faqs/${faqId}`),
+			},
+			edit,
+		),
 });
 
 export const deleteFaq = defineCallable({

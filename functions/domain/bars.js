@@ -1,6 +1,7 @@
-import { uniqBy } from "es-toolkit";
+import { difference, union, uniqBy } from "es-toolkit";
 import { array, boolean, number, object, string } from "yup";
 import { BarStatus, FoodType, Mood } from "./enums.js";
+import { DomainError, ErrorCode } from "./errors.js";
 import {
 	MAX_CLOSED_DATE_COUNT,
 	MAX_MENU_PRICE_KRW,
@@ -120,4 +121,24 @@ export const getNaturalKey = ({ name, address }) =>
 export const dropPastClosedDates = (closedDates, now) => {
 	const yesterday = addDays(toSeoulDate(now), -1);
 	return closedDates.filter((date) => date >= yesterday);
+};
+
+/** The owner and operators both edit closed dates, so a change names additions and removals. */
+export const mergeClosedDates = (
+	closedDates,
+	{ addedDates = [], removedDates = [] },
+	now,
+) => {
+	const dates = dropPastClosedDates(
+		union(difference(closedDates, removedDates), addedDates),
+		now,
+	);
+	if (dates.length > MAX_CLOSED_DATE_COUNT) {
+		throw new DomainError(
+			ErrorCode.CLOSED_DATE_LIMIT_REACHED,
+			`closedDates count=${dates.length} exceeds limit=${MAX_CLOSED_DATE_COUNT}`,
+			{ limit: MAX_CLOSED_DATE_COUNT },
+		);
+	}
+	return dates.sort();
 };

@@ -4,7 +4,10 @@ import {
 	BAR_DEFAULTS,
 	importedBarSchema,
 } from "../../../functions/domain/bars.js";
+import { addMinutes } from "../../../functions/domain/seoulTime.js";
 import { setUpOperatorServer } from "../../support/operatorServer.js";
+import { expectRefusal } from "../../support/refusals.js";
+import { DEFAULT_NOW } from "../../support/time.js";
 
 const server = setUpOperatorServer();
 
@@ -93,6 +96,12 @@ test("skips a bar that was added in the editor", async () => {
 	expect(await importBars([buildRow()])).toEqual({ createdCount: 0 });
 });
 
+test("skips a seeded bar", async () => {
+	await server.seedBar();
+
+	expect(await importBars([buildRow()])).toEqual({ createdCount: 0 });
+});
+
 test("queues one catalog update for all chunks", async () => {
 	await importBars([buildRow({ name: "First" })], { isLastChunk: false });
 
@@ -113,12 +122,41 @@ test("lists the bars of an interrupted import once it is run again", async () =>
 	]);
 });
 
+describe("finishAbandonedImports", () => {
+	const runSweepAfter = (minuteCount) => {
+		server.setNow(addMinutes(DEFAULT_NOW, minuteCount));
+		return server.runSweep("finishAbandonedImports");
+	};
+
+	beforeEach(() => importBars([buildRow()], { isLastChunk: false }));
+
+	test("lists the bars of an import that stopped two minutes ago", async () => {
+		await runSweepAfter(2);
+
+		expect(await server.applyCatalogUpdates()).toMatchObject([
+			{ name: "달빛한잔" },
+		]);
+	});
+
+	test("leaves an import that may still be running", async () => {
+		await runSweepAfter(1);
+
+		expect(await server.listRecords("catalogUpdates")).toEqual([]);
+	});
+
+	test("finishes an import once", async () => {
+		await runSweepAfter(2);
+
+		await runSweepAfter(3);
+
+		expect(await server.listRecords("catalogUpdates")).toHaveLength(1);
+	});
+});
+
 test("refuses more than 500 bars in a call", async () => {
 	const importPromise = importBars(
 		range(501).map((index) => buildRow({ name: `Bar ${index}` })),
 	);
 
-	await expect(importPromise).rejects.toMatchObject({
-		details: { code: "INVALID_PAYLOAD", limit: 500 },
-	});
+	await expectRefusal(importPromise, "INVALID_PAYLOAD", { limit: 500 });
 });

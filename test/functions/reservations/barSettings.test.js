@@ -1,8 +1,9 @@
 import { range } from "es-toolkit";
 import { decodeShard, getShardId } from "../../../functions/domain/catalog.js";
 import { addDays } from "../../../functions/domain/seoulTime.js";
-import { FRIDAY, getSaturdayTime } from "../../support/time.js";
-import { BAR, getOutcome, OWNER, setUpReservationServer } from "./fixture.js";
+import { expectRefusal, getOutcome } from "../../support/refusals.js";
+import { DEFAULT_NOW, FRIDAY, getSaturdayTime } from "../../support/time.js";
+import { BAR, OWNER, setUpReservationServer } from "./fixture.js";
 
 const server = setUpReservationServer();
 
@@ -20,7 +21,7 @@ const getBar = () => server.getRecord(`bars/${BAR.id}`);
 test("refuses new requests while paused", async () => {
 	await pauseRequests();
 
-	expect(await getOutcome(server.sendRequest())).toBe("REQUESTS_PAUSED");
+	await expectRefusal(server.sendRequest(), "REQUESTS_PAUSED");
 });
 
 test("lets the owner confirm an earlier request while paused", async () => {
@@ -35,7 +36,11 @@ test("lets the owner confirm an earlier request while paused", async () => {
 test("writes no other field of the payload to the bar", async () => {
 	await pauseRequests({ ratingSum: 500 });
 
-	expect(await getBar()).toEqual({ ...BAR, isAcceptingRequests: false });
+	expect(await getBar()).toEqual({
+		...BAR,
+		isAcceptingRequests: false,
+		updatedAt: DEFAULT_NOW,
+	});
 });
 
 test.each([
@@ -81,9 +86,11 @@ test("names the limit of 60 closed dates", async () => {
 		closedDates: range(1, 61).map((dayCount) => addDays(FRIDAY, dayCount)),
 	});
 
-	await expect(setClosedDate(FRIDAY, true)).rejects.toMatchObject({
-		details: { code: "CLOSED_DATE_LIMIT_REACHED", limit: 60 },
-	});
+	await expectRefusal(
+		setClosedDate(FRIDAY, true),
+		"CLOSED_DATE_LIMIT_REACHED",
+		{ limit: 60 },
+	);
 });
 
 test("marks a menu item as sold out", async () => {
