@@ -3,23 +3,25 @@ import { boolean, object, string } from "yup";
 import { requireGuest, requireSignIn } from "./access.js";
 import { defineCallable } from "./defineFunction.js";
 import { isAdult, parseBirthDate } from "./domain/age.js";
-import { Language, Provider, Role } from "./domain/enums.js";
+import { Language, Provider } from "./domain/enums.js";
 import { DomainError, ErrorCode } from "./domain/errors.js";
 import { toRecord } from "./domain/records.js";
 import { createEnumSchema } from "./domain/schemas.js";
-import { pickPenalty } from "./domain/suspension.js";
 import {
 	assertActiveUser,
+	createNameFields,
 	createUserFields,
 	displayNameSchema,
+	GUEST_CLAIMS,
 } from "./domain/users.js";
 import {
 	assertRegistrableIdentity,
 	deleteSignIn,
 	getKakaoLinkRef,
-	getPenaltyCarryOverRef,
 	isUserNotFoundError,
 } from "./repositories/identities.js";
+import { consumePenaltyCarryOver } from "./repositories/penalties.js";
+import { getCallerRef, readActiveCaller } from "./repositories/users.js";
 
 // No 0, O, 1, I or L: the code is read out to support.
 const MEMBER_CODE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ";
@@ -76,10 +78,7 @@ const requireAdultBirthDate = async (context, identity) => {
 
 const grantGuestRole = async ({ adminAuth, auth }) => {
 	try {
-		await adminAuth.setCustomUserClaims(auth.uid, {
-			role: Role.GUEST,
-			barId: null,
-		});
+		await adminAuth.setCustomUserClaims(auth.uid, GUEST_CLAIMS);
 	} catch (error) {
 		if (!isUserNotFoundError(error)) throw error;
 		throw new DomainError(
@@ -112,15 +111,14 @@ export const registerAccount = defineCallable({
 		await grantGuestRole(context);
 
 		await firestore.runTransaction(async (transaction) => {
-			const carryOverRef = getPenaltyCarryOverRef(context, identity);
-			const [user, carryOver] = (
-				await transaction.getAll(userRef, carryOverRef)
-			).map(toRecord);
-			if (user) return;
+			if ((await transaction.get(userRef)).exists) return;
 
+			const penalty = await consumePenaltyCarryOver(
+				context,
+				transaction,
+				identity,
+			);
 			const memberCode = generateMemberCode();
-			const penalty =
-				carryOver && now < carryOver.expiresAt ? pickPenalty(carryOver) : {};
 			// Fails on a code in use, so that no two members share one.
 			transaction.create(firestore.doc(`memberCodes/${memberCode}`), {
 				userId: auth.uid,
@@ -135,7 +133,6 @@ export const registerAccount = defineCallable({
 				}),
 				...penalty,
 			});
-			transaction.delete(carryOverRef);
 		});
 	},
 });
@@ -143,12 +140,13 @@ export const registerAccount = defineCallable({
 export const setDisplayName = defineCallable({
 	authorize: requireGuest,
 	schema: object({ displayName: displayNameSchema }),
-	handler: ({ firestore, user, payload }) =>
-		firestore.runTransaction(async (transaction) => {
-			const userRef = firestore.doc(`users/${user.id}`);
-			// A withdrawal since `authorize` has erased the name, which must stay erased.
-			assertActiveUser(toRecord(await transaction.get(userRef)));
-			transaction.update(userRef, payload);
+	handler: (context) =>
+		context.firestore.runTransaction(async (transaction) => {
+			await readActiveCaller(context, transaction);
+			transaction.update(
+				getCallerRef(context),
+				createNameFields(context.payload.displayName),
+			);
 		}),
 });
 
@@ -156,7 +154,7 @@ export const setDisplayName = defineCallable({
 export const setLanguage = defineCallable({
 	authorize: requireGuest,
 	schema: object({ language: createEnumSchema(Language) }),
-	handler: async ({ firestore, user, payload }) => {
-		await firestore.doc(`users/${user.id}`).update(payload);
+	handler: async (context) => {
+		await getCallerRef(context).update(context.payload);
 	},
 });

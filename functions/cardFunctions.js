@@ -6,10 +6,9 @@ import { defineCallable, defineSweep } from "./defineFunction.js";
 import { listInvalidCardFields, parseCard } from "./domain/cards.js";
 import { assertBelowLimit, DomainError, ErrorCode } from "./domain/errors.js";
 import { MAX_CARD_COUNT } from "./domain/limits.js";
-import { toRecord, toRecords } from "./domain/records.js";
+import { toRecords } from "./domain/records.js";
 import { getOverdueTransition } from "./domain/reservationTransitions.js";
 import { idSchema } from "./domain/schemas.js";
-import { assertActiveUser } from "./domain/users.js";
 import {
 	createPaymentMethod,
 	deletePaymentMethod,
@@ -21,11 +20,12 @@ import {
 } from "./repositories/cards.js";
 import { requireRecord } from "./repositories/records.js";
 import { queryActiveReservations } from "./repositories/reservations.js";
+import { readActiveCaller } from "./repositories/users.js";
 
 const schema = object({ paymentMethodId: idSchema });
 const cardFieldSchema = string().required().max(32);
 
-const assertRoomForCard = (cardCount) =>
+const assertBelowCardLimit = (cardCount) =>
 	assertBelowLimit(ErrorCode.CARD_LIMIT_REACHED, cardCount, MAX_CARD_COUNT);
 
 const readOwnCard = async ({ firestore, user, payload }, transaction) =>
@@ -84,12 +84,11 @@ const tokenizeCard = async ({ paymentGateway, user, payload }) => {
 
 const saveCard = (context, card) =>
 	context.firestore.runTransaction(async (transaction) => {
-		const userRef = context.firestore.doc(`users/${context.user.id}`);
-		assertActiveUser(toRecord(await transaction.get(userRef)));
+		await readActiveCaller(context, transaction);
 		const savedCards = await readPaymentMethods(context, transaction);
 		if (savedCards.some(({ id }) => id === card.id)) return;
 
-		assertRoomForCard(savedCards.length);
+		assertBelowCardLimit(savedCards.length);
 		createPaymentMethod(context, transaction, {
 			...card,
 			isDefault: savedCards.length === 0,
@@ -114,7 +113,7 @@ export const registerCard = defineCallable({
 		}
 		if (await isRepeatedRegistration(context)) return;
 		const savedCards = await queryPaymentMethods(firestore, user.id).get();
-		assertRoomForCard(savedCards.size);
+		assertBelowCardLimit(savedCards.size);
 
 		const card = await tokenizeCard(context);
 		try {
@@ -161,7 +160,7 @@ export const removeCard = defineCallable({
 		const { firestore, user } = context;
 		await firestore.runTransaction(async (transaction) => {
 			// Locking the user document keeps a reservation request from committing meanwhile.
-			await transaction.get(firestore.doc(`users/${user.id}`));
+			await readActiveCaller(context, transaction);
 			const card = await readOwnCard(context, transaction);
 			const otherCards = (
 				await readPaymentMethods(context, transaction)

@@ -7,6 +7,7 @@ import { DomainError, ErrorCode } from "./domain/errors.js";
 import { memberCodeSchema } from "./domain/memberCodes.js";
 import { toRecords } from "./domain/records.js";
 import { idSchema } from "./domain/schemas.js";
+import { GUEST_CLAIMS } from "./domain/users.js";
 import { requireRecord } from "./repositories/records.js";
 
 /** Only a guest, or an owner of `barId` itself, can gain or lose that bar. */
@@ -79,6 +80,6 @@ export const revokeOwner = defineCallable({
 			await context.firestore.doc(`users/${userId}`).get(),
 			{ barId },
 		);
-		await changeRole(context, owner, { role: Role.GUEST, barId: null });
+		await changeRole(context, owner, GUEST_CLAIMS);
 	},
 });

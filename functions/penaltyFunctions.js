@@ -6,16 +6,21 @@ import { DomainError, ErrorCode } from "./domain/errors.js";
 import { idSchema } from "./domain/schemas.js";
 import { NO_SUSPENSION, removeNoShow } from "./domain/suspension.js";
 import { incrementDailyNoShows } from "./repositories/dailySales.js";
+import { updatePenalty } from "./repositories/penalties.js";
 import { requireRecord } from "./repositories/records.js";
 
 export const liftSuspension = defineCallable({
 	authorize: requireOperator,
 	schema: object({ userId: idSchema }),
-	handler: async ({ firestore, payload }) => {
-		const userRef = firestore.doc(`users/${payload.userId}`);
-		requireRecord(await userRef.get());
-		await userRef.update(NO_SUSPENSION);
-	},
+	handler: (context) =>
+		context.firestore.runTransaction((transaction) =>
+			updatePenalty(
+				context,
+				transaction,
+				context.payload.userId,
+				() => NO_SUSPENSION,
+			),
+		),
 });
 
 export const voidNoShow = defineCallable({
@@ -36,9 +41,9 @@ export const voidNoShow = defineCallable({
 			}
 			if (reservation.noShowVoidedAt) return;
 
-			const guestRef = firestore.doc(`users/${reservation.userId}`);
-			const guest = requireRecord(await transaction.get(guestRef));
-			transaction.update(guestRef, removeNoShow(guest, reservation.id));
+			await updatePenalty(context, transaction, reservation.userId, (penalty) =>
+				removeNoShow(penalty, reservation.id),
+			);
 			transaction.update(reservationRef, { noShowVoidedAt: now });
 			incrementDailyNoShows(context, transaction, reservation, -1);
 		}),

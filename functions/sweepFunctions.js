@@ -1,6 +1,6 @@
 import { defineSweep } from "./defineFunction.js";
 import { canCancelFreely, NO_SHOW_MINUTES } from "./domain/deadlines.js";
-import { NotificationType, ReservationStatus } from "./domain/enums.js";
+import { NotificationType, VISIT_STATUSES } from "./domain/enums.js";
 import { Transition } from "./domain/reservationTransitions.js";
 import { addMinutes } from "./domain/seoulTime.js";
 import {
@@ -45,7 +45,7 @@ export const markNoShows = defineSweep({
 export const closeOverdueTableSessions = defineSweep({
 	handler: (context) =>
 		enforceDeadlines(context, {
-			statuses: [ReservationStatus.CHECKED_IN, ReservationStatus.SEATED],
+			statuses: VISIT_STATUSES,
 			timeField: "closeDeadlineAt",
 			cutoff: context.now,
 		}),

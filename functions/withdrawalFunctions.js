@@ -4,31 +4,23 @@ import { requireGuest } from "./access.js";
 import { defineCallable, defineSweep } from "./defineFunction.js";
 import {
 	CancelReason,
+	DevicePlatform,
 	OrderStatus,
 	PointReason,
 	Provider,
-	Role,
 	UserStatus,
 } from "./domain/enums.js";
-import { toRecord, toRecords } from "./domain/records.js";
+import { toRecords } from "./domain/records.js";
 import { Transition } from "./domain/reservationTransitions.js";
-import { addMinutes, DAY_MINUTES } from "./domain/seoulTime.js";
-import { pickPenalty } from "./domain/suspension.js";
-import {
-	assertActiveUser,
-	findWithdrawalError,
-	PENALTY_CARRY_OVER_DAYS,
-} from "./domain/users.js";
+import { createEnumSchema } from "./domain/schemas.js";
+import { findWithdrawalError, GUEST_CLAIMS } from "./domain/users.js";
 import {
 	deletePaymentMethod,
 	purgeRemovedTokens,
 	readPaymentMethods,
 } from "./repositories/cards.js";
-import {
-	deleteSignIn,
-	getKakaoLinkRef,
-	getPenaltyCarryOverRef,
-} from "./repositories/identities.js";
+import { deleteSignIn, getKakaoLinkRef } from "./repositories/identities.js";
+import { writePenaltyCarryOver } from "./repositories/penalties.js";
 import { erasePersonalData } from "./repositories/personalData.js";
 import { addPointEntry } from "./repositories/pointEntries.js";
 import {
@@ -37,12 +29,13 @@ import {
 } from "./repositories/reservations.js";
 import { applyTransition } from "./repositories/reservationTransitions.js";
 import { sweepQuery } from "./repositories/sweep.js";
+import { getCallerRef, readActiveCaller } from "./repositories/users.js";
 
 const WITHDRAWN_USER_FIELDS = {
 	status: UserStatus.WITHDRAWN,
-	role: Role.GUEST,
-	barId: null,
+	...GUEST_CLAIMS,
 	displayName: null,
+	searchKeys: [],
 	birthDate: null,
 	providerSubject: null,
 	defaultPaymentMethodId: null,
@@ -60,9 +53,7 @@ const closeAccount = (context) =>
 	context.firestore.runTransaction(async (transaction) => {
 		const { firestore, now } = context;
 		const userId = context.user.id;
-		const userRef = firestore.doc(`users/${userId}`);
-		const user = toRecord(await transaction.get(userRef));
-		assertActiveUser(user);
+		const user = await readActiveCaller(context, transaction);
 
 		const pendingOrders = await transaction.get(
 			firestore
@@ -96,15 +87,9 @@ const closeAccount = (context) =>
 			reason: PointReason.FORFEIT,
 			refId: userId,
 		});
-		if (user.noShowCount > 0) {
-			const expiresAt = addMinutes(now, PENALTY_CARRY_OVER_DAYS * DAY_MINUTES);
-			transaction.set(getPenaltyCarryOverRef(context, user), {
-				...pickPenalty(user),
-				expiresAt,
-			});
-		}
+		writePenaltyCarryOver(context, transaction, user);
 		transaction.delete(getKakaoLinkRef(context, user));
-		transaction.update(userRef, WITHDRAWN_USER_FIELDS);
+		transaction.update(getCallerRef(context), WITHDRAWN_USER_FIELDS);
 		transaction.create(firestore.doc(`withdrawals/${userId}`), {
 			userId,
 			provider: user.provider,
@@ -137,7 +122,7 @@ export const withdrawAccount = defineCallable({
 	schema: object({
 		appleAuthorization: object({
 			code: string().required().max(1024),
-			platform: string().required().oneOf(["android", "ios"]),
+			platform: createEnumSchema(DevicePlatform),
 		})
 			.nullable()
 			.default(null),

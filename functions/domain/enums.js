@@ -6,6 +6,8 @@ export const UserStatus = { ACTIVE: "active", WITHDRAWN: "withdrawn" };
 
 export const Language = { KOREAN: "ko", ENGLISH: "en" };
 
+export const DevicePlatform = { ANDROID: "android", IOS: "ios" };
+
 export const BarStatus = { DRAFT: "draft", PUBLISHED: "published" };
 
 export const FoodType = {
@@ -71,6 +73,12 @@ export const ACTIVE_RESERVATION_STATUSES = [
 	ReservationStatus.REQUESTED,
 	ReservationStatus.CONFIRMED,
 	ReservationStatus.CANCEL_REQUESTED,
+	ReservationStatus.CHECKED_IN,
+	ReservationStatus.SEATED,
+];
+
+/** The statuses in which the guest is at the bar. */
+export const VISIT_STATUSES = [
 	ReservationStatus.CHECKED_IN,
 	ReservationStatus.SEATED,
 ];

@@ -1,8 +1,8 @@
 import { range, uniq } from "es-toolkit";
 import { normalizeText } from "./text.js";
 
-// Firestore cannot match part of a string, so a bar stores every short
-// substring of its name in `searchKeys`.
+// Firestore cannot match part of a string, so bars and users store every short
+// substring of their name in `searchKeys`.
 
 const MAX_KEY_LENGTH = 10;
 

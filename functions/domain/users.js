@@ -1,12 +1,13 @@
 import { pick } from "es-toolkit";
 import { canCancelFreely } from "./deadlines.js";
-import { ReservationStatus, Role, UserStatus } from "./enums.js";
+import { Role, UserStatus, VISIT_STATUSES } from "./enums.js";
 import { DomainError, ErrorCode } from "./errors.js";
 import { MAX_DISPLAY_NAME_LENGTH } from "./limits.js";
 import { createTextSchema } from "./schemas.js";
+import { listSearchKeys } from "./substringIndex.js";
 import { NO_PENALTY } from "./suspension.js";
 
-export const PENALTY_CARRY_OVER_DAYS = 365;
+export const GUEST_CLAIMS = { role: Role.GUEST, barId: null };
 
 export const displayNameSchema = createTextSchema({
 	maxLength: MAX_DISPLAY_NAME_LENGTH,
@@ -15,21 +16,27 @@ export const displayNameSchema = createTextSchema({
 const PROFILE_FIELD_NAMES = [
 	"provider",
 	"providerSubject",
-	"displayName",
 	"birthDate",
 	"language",
 	"memberCode",
 ];
 
+/** Returns the fields of a `users` document that hold the name. */
+export const createNameFields = (displayName) => ({
+	displayName,
+	searchKeys: listSearchKeys(displayName),
+});
+
 /** Returns the fields of a new `users` document. */
 export const createUserFields = ({ now, ...profile }) => ({
 	...pick(profile, PROFILE_FIELD_NAMES),
-	role: Role.GUEST,
-	barId: null,
+	...createNameFields(profile.displayName),
+	...GUEST_CLAIMS,
 	status: UserStatus.ACTIVE,
 	pointsBalance: 0,
 	defaultPaymentMethodId: null,
 	...NO_PENALTY,
+	formerUserIds: [],
 	notificationsReadAt: null,
 	consentedAt: now,
 	createdAt: now,
@@ -52,8 +59,6 @@ export const assertHasCard = (user) => {
 		);
 	}
 };
-
-const VISIT_STATUSES = [ReservationStatus.CHECKED_IN, ReservationStatus.SEATED];
 
 /** Returns the DomainError that refuses a withdrawal, or null. */
 export const findWithdrawalError = ({

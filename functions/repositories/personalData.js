@@ -2,6 +2,8 @@ import { getSnapshots } from "./records.js";
 
 const deleteDocument = ({ ref }) => ref.delete();
 
+const eraseOrderNote = ({ ref }) => ref.update({ note: "" });
+
 // The private review is the only link between the public one and its author.
 const anonymizeReview = (review) => {
 	const { firestore } = review.ref;
@@ -24,6 +26,9 @@ const ERASER_BY_COLLECTION = {
 	pushTokens: deleteDocument,
 	seatAlerts: deleteDocument,
 	notifications: deleteDocument,
+	inquiries: deleteDocument,
+	orders: eraseOrderNote,
+	unservedOrders: eraseOrderNote,
 	reservations: ({ ref }) => ref.update({ guestName: null }),
 	reviews: anonymizeReview,
 };

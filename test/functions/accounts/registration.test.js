@@ -1,9 +1,6 @@
+import { expectRefusal } from "../../support/refusals.js";
 import { DEFAULT_NOW } from "../../support/time.js";
-import {
-	expectRefusal,
-	GUEST,
-	setUpVisitServer,
-} from "../../support/visitServer.js";
+import { GUEST, setUpVisitServer } from "../../support/visitServer.js";
 import {
 	PROVIDER_SUBJECT,
 	registerAccount,
@@ -139,18 +136,32 @@ describe("registerAccount", () => {
 	});
 });
 
-test.each([
-	["setDisplayName", { displayName: "이서준" }],
-	["setLanguage", { language: "ko" }],
-])("%s changes its own field and no other", async (name, changes) => {
-	await server.callAs(GUEST, name, {
-		...changes,
-		birthDate: "2000-01-01",
-		role: "operator",
-		pointsBalance: 9999,
+const SERVER_FIELDS = {
+	birthDate: "2000-01-01",
+	role: "operator",
+	pointsBalance: 9999,
+};
+
+test("setLanguage changes only the language", async () => {
+	await server.callAs(GUEST, "setLanguage", {
+		language: "ko",
+		...SERVER_FIELDS,
 	});
 
-	expect(await server.getGuest()).toEqual({ ...GUEST, ...changes });
+	expect(await server.getGuest()).toEqual({ ...GUEST, language: "ko" });
+});
+
+test("setDisplayName changes only the name and its search keys", async () => {
+	await server.callAs(GUEST, "setDisplayName", {
+		displayName: "Jo",
+		...SERVER_FIELDS,
+	});
+
+	expect(await server.getGuest()).toEqual({
+		...GUEST,
+		displayName: "Jo",
+		searchKeys: ["j", "jo", "o"],
+	});
 });
 
 test("setDisplayName does not restore a name that a concurrent withdrawal erased", async () => {

@@ -1,13 +1,9 @@
 import { GatewayMode } from "../../../dev/fakes/fakePaymentGateway.js";
-import {
-	addMinutes,
-	DAY_MINUTES,
-} from "../../../functions/domain/seoulTime.js";
-import { DEFAULT_NOW, getFridayTime } from "../../support/time.js";
+import { expectRefusal } from "../../support/refusals.js";
+import { getFridayTime } from "../../support/time.js";
 import {
 	BAR,
 	CARD,
-	expectRefusal,
 	GUEST,
 	OWNER,
 	REVIEW_TEXT,
@@ -15,6 +11,7 @@ import {
 } from "../../support/visitServer.js";
 import { PROVIDER_SUBJECT, signUpWith } from "./identities.js";
 
+const ORDER_NOTE = "땅콩 알레르기가 있어요";
 const APPLE_PAYLOAD = {
 	appleAuthorization: { code: "code-1", platform: "ios" },
 };
@@ -83,24 +80,27 @@ test("cancels future reservations", async () => {
 	]);
 });
 
-test.each(["wishlistEntries", "pushTokens", "seatAlerts", "notifications"])(
-	"erases only the guest's own %s",
-	async (collectionName) => {
-		for (const { id } of [GUEST, OWNER])
-			await server.seedRecord(collectionName, { id, userId: id });
+test.each([
+	"wishlistEntries",
+	"pushTokens",
+	"seatAlerts",
+	"notifications",
+	"inquiries",
+])("erases only the guest's own %s", async (collectionName) => {
+	for (const { id } of [GUEST, OWNER])
+		await server.seedRecord(collectionName, { id, userId: id });
 
-		await withdrawAccount();
+	await withdrawAccount();
 
-		expect(await server.listRecords(collectionName)).toMatchObject([
-			{ userId: OWNER.id },
-		]);
-	},
-);
+	expect(await server.listRecords(collectionName)).toMatchObject([
+		{ userId: OWNER.id },
+	]);
+});
 
 describe("with a paid, reviewed visit and a future reservation", () => {
 	beforeEach(async () => {
 		const session = await server.seedVisit();
-		await server.payOrder();
+		await server.payOrder({ note: ORDER_NOTE });
 		await server.callAs(GUEST, "closeTableSession", {
 			reservationId: session.id,
 		});
@@ -113,7 +113,7 @@ describe("with a paid, reviewed visit and a future reservation", () => {
 		await withdrawAccount();
 	});
 
-	test("leaves the name, birth date and provider id in no document", async () => {
+	test("leaves the name, birth date, provider id and order note in no document", async () => {
 		const dump = await server.dumpDatabase();
 
 		const personalValues = [
@@ -121,6 +121,7 @@ describe("with a paid, reviewed visit and a future reservation", () => {
 			"김**",
 			GUEST.birthDate,
 			GUEST.providerSubject,
+			ORDER_NOTE,
 		];
 		expect(personalValues.filter((value) => dump.includes(value))).toEqual([]);
 	});
@@ -213,60 +214,6 @@ describe("unlinking the provider", () => {
 
 		expect(await server.getRecord(`users/${user.id}`)).toMatchObject({
 			status: "withdrawn",
-		});
-	});
-});
-
-describe("signing up again", () => {
-	const PENALTY = { noShowCount: 10, suspendedIndefinitely: true };
-
-	const withdrawWithPenalty = async (provider) => {
-		const user = await signUpWith(server, provider);
-		await server.seedPoints(500, user);
-		await server.updateRecord(`users/${user.id}`, PENALTY);
-		await withdrawAccount(user);
-	};
-
-	test.each(["kakao", "google"])(
-		"with %s gives an empty account with the earlier penalty",
-		async (provider) => {
-			await withdrawWithPenalty(provider);
-
-			expect(await signUpWith(server, provider)).toMatchObject({
-				...PENALTY,
-				status: "active",
-				pointsBalance: 0,
-			});
-		},
-	);
-
-	test.each([
-		[364, 10],
-		[365, 0],
-	])(
-		"after %i days starts with noShowCount=%i",
-		async (dayCount, noShowCount) => {
-			await withdrawWithPenalty("google");
-			server.setNow(addMinutes(DEFAULT_NOW, dayCount * DAY_MINUTES));
-
-			expect(await signUpWith(server, "google")).toMatchObject({ noShowCount });
-		},
-	);
-
-	test("needs no stored provider id", async () => {
-		await withdrawWithPenalty("kakao");
-
-		expect(await server.dumpDatabase()).not.toContain(PROVIDER_SUBJECT);
-	});
-
-	test("carries over a no-show that no sweep had recorded", async () => {
-		const user = await signUpWith(server, "google");
-		await server.seedReservation(user, BAR, { status: "confirmed" });
-		server.setNow(getFridayTime("20:30"));
-		await withdrawAccount(user);
-
-		expect(await signUpWith(server, "google")).toMatchObject({
-			noShowCount: 1,
 		});
 	});
 });
