@@ -17,10 +17,10 @@ import { idSchema } from "./domain/schemas.js";
 import { assertHasCard } from "./domain/users.js";
 import {
 	addOrderPointEntry,
-	settleAsDeclined,
-	settleAsPaid,
-	settleAsRefunded,
-	settleAsTimedOut,
+	settleOrderAsDeclined,
+	settleOrderAsPaid,
+	settleOrderAsRefunded,
+	settleOrderAsTimedOut,
 	writeOrder,
 } from "./repositories/orders.js";
 import { getSnapshots, requireRecord } from "./repositories/records.js";
@@ -80,15 +80,16 @@ const storePendingOrder = (context) =>
 		return { order, gatewayToken, isRepeated: false };
 	});
 
-const settleFromLookup = async (context, order) => {
+const settleOrderFromLookup = async (context, order) => {
 	const charge = await context.paymentGateway.findCharge({ orderId: order.id });
 	return charge
-		? settleAsPaid(context, order, charge.paymentRef)
-		: settleAsTimedOut(context, order);
+		? settleOrderAsPaid(context, order, charge.paymentRef)
+		: settleOrderAsTimedOut(context, order);
 };
 
 const chargeOrder = async (context, order, gatewayToken) => {
-	if (order.cardChargedKrw === 0) return settleAsPaid(context, order, null);
+	if (order.cardChargedKrw === 0)
+		return settleOrderAsPaid(context, order, null);
 
 	let charge;
 	try {
@@ -99,21 +100,21 @@ const chargeOrder = async (context, order, gatewayToken) => {
 		});
 	} catch (error) {
 		logger.warn(`Charge result is unknown for orderId=${order.id}`, error);
-		return settleFromLookup(context, order);
+		return settleOrderFromLookup(context, order);
 	}
 	return charge.isDeclined
-		? settleAsDeclined(context, order)
-		: settleAsPaid(context, order, charge.paymentRef);
+		? settleOrderAsDeclined(context, order)
+		: settleOrderAsPaid(context, order, charge.paymentRef);
 };
 
 const completeRefund = async (context, order) => {
 	if (order.paymentRef)
 		await context.paymentGateway.refundCharge({ paymentRef: order.paymentRef });
-	return settleAsRefunded(context, order);
+	return settleOrderAsRefunded(context, order);
 };
 
 /** Resolves to the settled order, or to `order` unchanged when `settlement` fails. */
-const settleOrDefer = (order, settlement) =>
+const deferFailedSettlement = (order, settlement) =>
 	settlement.catch((error) => {
 		logger.error(
 			`Settlement of orderId=${order.id} is deferred to reconcileOrders`,
@@ -132,7 +133,10 @@ export const payOrder = defineCallable({
 			await storePendingOrder(context);
 		if (isRepeated) return toOrderResult(order);
 		return toOrderResult(
-			await settleOrDefer(order, chargeOrder(context, order, gatewayToken)),
+			await deferFailedSettlement(
+				order,
+				chargeOrder(context, order, gatewayToken),
+			),
 		);
 	},
 });
@@ -161,7 +165,7 @@ export const refundOrder = defineCallable({
 		);
 		if (isRepeated) return toOrderResult(order);
 		return toOrderResult(
-			await settleOrDefer(order, completeRefund(context, order)),
+			await deferFailedSettlement(order, completeRefund(context, order)),
 		);
 	},
 });
@@ -180,7 +184,7 @@ const refundLateCapture = async ({ firestore, paymentGateway, now }, order) => {
 };
 
 const RECONCILER_BY_STATUS = {
-	[OrderStatus.PENDING]: settleFromLookup,
+	[OrderStatus.PENDING]: settleOrderFromLookup,
 	[OrderStatus.FAILED]: refundLateCapture,
 	[OrderStatus.PAID]: completeRefund,
 };

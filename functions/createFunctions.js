@@ -12,9 +12,11 @@ import * as notificationFunctions from "./notificationFunctions.js";
 import * as ownerAssignmentFunctions from "./ownerAssignmentFunctions.js";
 import * as penaltyFunctions from "./penaltyFunctions.js";
 import * as photoFunctions from "./photoFunctions.js";
+import * as pushFunctions from "./pushFunctions.js";
 import * as reservationFunctions from "./reservationFunctions.js";
 import * as reservationRequestFunctions from "./reservationRequestFunctions.js";
 import * as reviewFunctions from "./reviewFunctions.js";
+import * as reviewReportFunctions from "./reviewReportFunctions.js";
 import * as seatAlertFunctions from "./seatAlertFunctions.js";
 import * as seatBlockFunctions from "./seatBlockFunctions.js";
 import * as signInFunctions from "./signInFunctions.js";
@@ -37,9 +39,11 @@ const FUNCTION_FACTORIES = {
 	...ownerAssignmentFunctions,
 	...penaltyFunctions,
 	...photoFunctions,
+	...pushFunctions,
 	...reservationFunctions,
 	...reservationRequestFunctions,
 	...reviewFunctions,
+	...reviewReportFunctions,
 	...seatAlertFunctions,
 	...seatBlockFunctions,
 	...signInFunctions,

@@ -32,14 +32,14 @@ const positionSchema = object({
 	isMocked: boolean().default(false),
 });
 
-const changeAsGuest = (context, transition, prepareFields) =>
+const runGuestTransition = (context, transition, prepareFields) =>
 	changeReservation(context, {
 		ownership: { userId: context.user.id },
 		transition,
 		prepareFields,
 	});
 
-const changeAsOwner = (context, transition, prepareFields) =>
+const runOwnerTransition = (context, transition, prepareFields) =>
 	changeReservation(context, {
 		ownership: { barId: context.user.barId },
 		transition,
@@ -50,7 +50,7 @@ export const confirmReservation = defineCallable({
 	authorize: requireOwner,
 	schema,
 	handler: (context) =>
-		changeAsOwner(context, Transition.CONFIRM, ({ startAt }) => ({
+		runOwnerTransition(context, Transition.CONFIRM, ({ startAt }) => ({
 			remindAt: getReminderTime(startAt, context.now),
 		})),
 });
@@ -58,14 +58,14 @@ export const confirmReservation = defineCallable({
 export const rejectReservation = defineCallable({
 	authorize: requireOwner,
 	schema,
-	handler: (context) => changeAsOwner(context, Transition.REJECT),
+	handler: (context) => runOwnerTransition(context, Transition.REJECT),
 });
 
 export const cancelReservation = defineCallable({
 	authorize: requireGuest,
 	schema,
 	handler: (context) =>
-		changeAsGuest(context, Transition.CANCEL_BY_GUEST, (reservation) => {
+		runGuestTransition(context, Transition.CANCEL_BY_GUEST, (reservation) => {
 			if (!canCancelFreely(reservation, context.now)) {
 				throw new DomainError(
 					ErrorCode.FREE_CANCELLATION_ENDED,
@@ -80,14 +80,18 @@ export const requestCancellation = defineCallable({
 	authorize: requireGuest,
 	schema,
 	handler: (context) =>
-		changeAsGuest(context, Transition.REQUEST_CANCELLATION, (reservation) => {
-			if (canCancelFreely(reservation, context.now)) {
-				throw new DomainError(
-					ErrorCode.FREE_CANCELLATION_OPEN,
-					`reservationId=${reservation.id} can still be cancelled directly`,
-				);
-			}
-		}),
+		runGuestTransition(
+			context,
+			Transition.REQUEST_CANCELLATION,
+			(reservation) => {
+				if (canCancelFreely(reservation, context.now)) {
+					throw new DomainError(
+						ErrorCode.FREE_CANCELLATION_OPEN,
+						`reservationId=${reservation.id} can still be cancelled directly`,
+					);
+				}
+			},
+		),
 });
 
 const assertAwaitingAnswer = (reservation) => {
@@ -103,17 +107,21 @@ export const acceptCancellation = defineCallable({
 	authorize: requireOwner,
 	schema,
 	handler: (context) =>
-		changeAsOwner(context, Transition.ACCEPT_CANCELLATION, (reservation) => {
-			assertAwaitingAnswer(reservation);
-			return { cancelReason: CancelReason.REQUEST_ACCEPTED };
-		}),
+		runOwnerTransition(
+			context,
+			Transition.ACCEPT_CANCELLATION,
+			(reservation) => {
+				assertAwaitingAnswer(reservation);
+				return { cancelReason: CancelReason.REQUEST_ACCEPTED };
+			},
+		),
 });
 
 export const rejectCancellation = defineCallable({
 	authorize: requireOwner,
 	schema,
 	handler: (context) =>
-		changeAsOwner(
+		runOwnerTransition(
 			context,
 			Transition.REJECT_CANCELLATION,
 			assertAwaitingAnswer,
@@ -126,7 +134,7 @@ export const cancelReservationAsOwner = defineCallable({
 		reason: string().required().oneOf(OWNER_CANCEL_REASONS),
 	}),
 	handler: (context) =>
-		changeAsOwner(context, Transition.CANCEL_BY_BAR, () => ({
+		runOwnerTransition(context, Transition.CANCEL_BY_BAR, () => ({
 			cancelReason: context.payload.reason,
 		})),
 });
@@ -146,7 +154,7 @@ export const checkInReservation = defineCallable({
 	authorize: requireGuest,
 	schema: schema.shape({ position: positionSchema.required() }),
 	handler: (context) =>
-		changeAsGuest(context, Transition.CHECK_IN, (reservation) =>
+		runGuestTransition(context, Transition.CHECK_IN, (reservation) =>
 			prepareCheckIn(context, reservation),
 		),
 });
@@ -155,7 +163,7 @@ export const checkInGuestAsOwner = defineCallable({
 	authorize: requireOwner,
 	schema,
 	handler: (context) =>
-		changeAsOwner(context, Transition.CHECK_IN_BY_STAFF, (reservation) =>
+		runOwnerTransition(context, Transition.CHECK_IN_BY_STAFF, (reservation) =>
 			prepareCheckIn(context, reservation),
 		),
 });

@@ -1,4 +1,3 @@
-import { number, object } from "yup";
 import { requireGuest } from "./access.js";
 import { defineCallable } from "./defineFunction.js";
 import { BarStatus, Mood, NotificationType } from "./domain/enums.js";
@@ -6,16 +5,17 @@ import { toRecord, toRecords } from "./domain/records.js";
 import {
 	assertRequestAllowed,
 	createReservationFields,
+	slotRequestSchema,
 } from "./domain/reservationRequest.js";
 import { getOverdueTransition } from "./domain/reservationTransitions.js";
-import { createEnumSchema, epochMsSchema, idSchema } from "./domain/schemas.js";
-import { listHeldSlots, PARTY_SIZES } from "./domain/seats.js";
+import { createEnumSchema, idSchema } from "./domain/schemas.js";
+import { listHeldSlots } from "./domain/seats.js";
 import {
 	addBarNotification,
 	toReservationParams,
 } from "./repositories/notifications.js";
 import {
-	requireUnchanged,
+	addPrecondition,
 	retryOnConflict,
 } from "./repositories/optimisticLock.js";
 import { getSnapshots, requireRecord } from "./repositories/records.js";
@@ -39,7 +39,7 @@ const storeRequest = (context, request, unchangedSnapshots) => {
 	};
 
 	const batch = firestore.batch();
-	for (const snapshot of unchangedSnapshots) requireUnchanged(batch, snapshot);
+	for (const snapshot of unchangedSnapshots) addPrecondition(batch, snapshot);
 	writeReservation(context, batch, reservation);
 	incrementSeats(context, batch, {
 		barId,
@@ -110,11 +110,8 @@ const attemptRequest = async (context, userSnapshot) => {
 
 export const requestReservation = defineCallable({
 	authorize: requireGuest,
-	schema: object({
+	schema: slotRequestSchema.shape({
 		reservationId: idSchema,
-		barId: idSchema,
-		startAtMs: epochMsSchema,
-		partySize: number().required().oneOf(PARTY_SIZES),
 		moodPreference: createEnumSchema(Mood).nullable().default(null),
 	}),
 	handler: async (context) => {

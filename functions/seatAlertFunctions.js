@@ -1,14 +1,16 @@
 import { sum } from "es-toolkit";
-import { number, object } from "yup";
+import { object } from "yup";
 import { requireGuest } from "./access.js";
 import { defineCallable, defineWriteTrigger } from "./defineFunction.js";
 import { BarStatus } from "./domain/enums.js";
 import { assertBelowLimit, DomainError, ErrorCode } from "./domain/errors.js";
 import { MAX_SEAT_ALERT_COUNT } from "./domain/limits.js";
 import { toRecords } from "./domain/records.js";
-import { assertBookableSlot } from "./domain/reservationRequest.js";
-import { epochMsSchema, idSchema } from "./domain/schemas.js";
-import { PARTY_SIZES } from "./domain/seats.js";
+import {
+	assertBookableSlot,
+	slotRequestSchema,
+} from "./domain/reservationRequest.js";
+import { idSchema } from "./domain/schemas.js";
 import { requireRecord } from "./repositories/records.js";
 import {
 	queryFutureSeatAlerts,
@@ -18,11 +20,7 @@ import {
 
 export const createSeatAlert = defineCallable({
 	authorize: requireGuest,
-	schema: object({
-		barId: idSchema,
-		startAtMs: epochMsSchema,
-		partySize: number().required().oneOf(PARTY_SIZES),
-	}),
+	schema: slotRequestSchema,
 	handler: async (context) => {
 		const { firestore, user, payload, now } = context;
 		const { barId, startAtMs, partySize } = payload;

@@ -1,6 +1,6 @@
 import { isValidDate, toSeoulDate } from "./seoulTime.js";
 
-export const ADULT_AGE = 19;
+const ADULT_AGE = 19;
 
 const EARLIEST_BIRTH_DATE = "1900-01-01";
 const COMPACT_DATE = /^(\d{4})(\d{2})(\d{2})$/;

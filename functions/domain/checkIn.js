@@ -3,8 +3,8 @@ import { getDistanceMeters } from "./distance.js";
 import { DomainError, ErrorCode } from "./errors.js";
 
 export const CHECK_IN_RADIUS_METERS = 50;
-export const MAX_ACCURACY_METERS = 50;
-export const MAX_POSITION_AGE_MS = 60_000;
+const MAX_ACCURACY_METERS = 50;
+const MAX_POSITION_AGE_MS = 60_000;
 
 /** Returns the DomainError that refuses a check-in at `now`, or null. */
 export const findCheckInTimeError = (startAt, now) => {

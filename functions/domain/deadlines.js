@@ -5,8 +5,8 @@ import { addMinutes } from "./seoulTime.js";
 
 // A deadline has passed from the instant that it names: `now >= deadline`.
 
-export const FREE_CANCELLATION_MINUTES = 30;
-export const CHECK_IN_EARLY_MINUTES = 15;
+const FREE_CANCELLATION_MINUTES = 30;
+const CHECK_IN_EARLY_MINUTES = 15;
 export const NO_SHOW_MINUTES = 30;
 const REMINDER_LEAD_MINUTES = 30;
 const CLOSING_GRACE_MINUTES = 60;

@@ -1,10 +1,9 @@
 import { Language } from "./enums.js";
+import { formatKrw } from "./numberText.js";
 import { toSeoulMoment } from "./seoulTime.js";
 
 // A push and the app's notification list show the same text, so it lives here
 // and not in the app's locale files. Each template returns [title, body].
-
-const formatAmount = (amountKrw) => `₩${amountKrw.toLocaleString("en-US")}`;
 
 const formatKoreanTime = (epochMs) =>
 	toSeoulMoment(epochMs).format("M월 D일 HH:mm");
@@ -60,7 +59,7 @@ const KOREAN_TEMPLATES = {
 	],
 	orderRefunded: ({ barName, totalKrw }) => [
 		"주문이 환불됐어요",
-		`${barName} · ${formatAmount(totalKrw)}`,
+		`${barName} · ${formatKrw(totalKrw)}`,
 	],
 	seatFreed: (params) => [
 		"기다리던 자리가 났어요",
@@ -85,7 +84,7 @@ const KOREAN_TEMPLATES = {
 	],
 	orderPaid: ({ seatLabel, totalKrw }) => [
 		"새 주문이 들어왔어요",
-		`자리 ${seatLabel} · ${formatAmount(totalKrw)}`,
+		`자리 ${seatLabel} · ${formatKrw(totalKrw)}`,
 	],
 	serviceCalled: ({ seatLabel, kind }) => [
 		"손님이 호출했어요",
@@ -147,7 +146,7 @@ const ENGLISH_TEMPLATES = {
 	],
 	orderRefunded: ({ barName, totalKrw }) => [
 		"Your order was refunded",
-		`${barName} · ${formatAmount(totalKrw)}`,
+		`${barName} · ${formatKrw(totalKrw)}`,
 	],
 	seatFreed: (params) => [
 		"A seat just opened up",
@@ -172,7 +171,7 @@ const ENGLISH_TEMPLATES = {
 	],
 	orderPaid: ({ seatLabel, totalKrw }) => [
 		"New order",
-		`Seat ${seatLabel} · ${formatAmount(totalKrw)}`,
+		`Seat ${seatLabel} · ${formatKrw(totalKrw)}`,
 	],
 	serviceCalled: ({ seatLabel, kind }) => [
 		"A guest is calling",

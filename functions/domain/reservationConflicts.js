@@ -2,7 +2,7 @@ import { sortBy } from "es-toolkit";
 import { findOpeningPeriod } from "./openingHours.js";
 import { listHeldSlots } from "./seats.js";
 
-export const ConflictReason = { CLOSED: "closed", NO_SEAT: "noSeat" };
+const ConflictReason = { CLOSED: "closed", NO_SEAT: "noSeat" };
 
 /**
  * Returns the active reservations that the hours or seats of `bar` do not

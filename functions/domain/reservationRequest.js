@@ -1,14 +1,23 @@
+import { number, object } from "yup";
 import { isAdult } from "./age.js";
 import { getCloseDeadline, getConfirmDeadline } from "./deadlines.js";
 import { ReservationStatus } from "./enums.js";
 import { assertBelowLimit, DomainError, ErrorCode } from "./errors.js";
 import { MAX_ACTIVE_RESERVATION_COUNT } from "./limits.js";
 import { getBusinessDate } from "./openingHours.js";
-import { getFreeSeatCount, HOLD_MINUTES } from "./seats.js";
+import { epochMsSchema, idSchema } from "./schemas.js";
+import { getFreeSeatCount, HOLD_MINUTES, PARTY_SIZES } from "./seats.js";
 import { MINUTE_MS } from "./seoulTime.js";
 import { isBookableSlot } from "./slots.js";
 import { isSuspended } from "./suspension.js";
 import { assertActiveUser, assertHasCard } from "./users.js";
+
+/** What a reservation request and a seat alert both name. */
+export const slotRequestSchema = object({
+	barId: idSchema,
+	startAtMs: epochMsSchema,
+	partySize: number().required().oneOf(PARTY_SIZES),
+});
 
 const assertGuestCanRequest = (user, now) => {
 	assertActiveUser(user);

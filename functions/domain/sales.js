@@ -4,7 +4,7 @@ import { addDays } from "./seoulTime.js";
 // `dailySales` is an array of records in date order. A record holds only the
 // counters that changed on its date, and a date without activity has no record.
 
-export const REPORT_DAY_COUNT = 14;
+const REPORT_DAY_COUNT = 14;
 const TOP_ITEM_COUNT = 5;
 
 /** Returns the business dates of the report that ends on `lastDate`, oldest first. */

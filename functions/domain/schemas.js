@@ -1,6 +1,6 @@
 import { number, string } from "yup";
 import { isValidDate } from "./seoulTime.js";
-import { countCharacters, normalizeText } from "./text.js";
+import { normalizeText } from "./text.js";
 
 // The character set excludes "/", so an id cannot address another collection.
 // Firestore reserves ids of the form "__name__".
@@ -36,11 +36,11 @@ export const createTextSchema = ({ minLength = 1, maxLength }) =>
 			name: "minLength",
 			params: { minLength },
 			message: "${path} must have at least ${minLength} characters",
-			test: (text) => countCharacters(text) >= minLength,
+			test: (text) => [...text].length >= minLength,
 		})
 		.test({
 			name: "maxLength",
 			params: { maxLength },
 			message: "${path} must have at most ${maxLength} characters",
-			test: (text) => countCharacters(text) <= maxLength,
+			test: (text) => [...text].length <= maxLength,
 		});

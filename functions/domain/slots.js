@@ -7,7 +7,7 @@ import {
 import { addDays, MINUTE_MS, toSeoulDate } from "./seoulTime.js";
 
 export const SLOT_MINUTES = 30;
-export const MAX_DAYS_AHEAD = 30;
+const MAX_DAYS_AHEAD = 30;
 
 const SLOT_MS = SLOT_MINUTES * MINUTE_MS;
 

@@ -2,7 +2,7 @@ import { pick } from "es-toolkit";
 import { addMinutes, DAY_MINUTES } from "./seoulTime.js";
 
 /** A null `dayCount` is an indefinite suspension. */
-export const SUSPENSION_STEPS = [
+const SUSPENSION_STEPS = [
 	{ noShowCount: 1, dayCount: 1 },
 	{ noShowCount: 3, dayCount: 7 },
 	{ noShowCount: 5, dayCount: 30 },

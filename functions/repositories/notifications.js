@@ -1,30 +1,19 @@
 // `writer` is the transaction or batch that makes the change being announced.
 // A trigger sends the push once it has committed.
 
-export const addUserNotification = (
-	{ firestore, now },
-	writer,
-	{ userId, type, params },
-) =>
-	writer.create(firestore.collection("notifications").doc(), {
-		userId,
-		type,
-		params,
+const addNotification = ({ firestore, now }, writer, collectionName, fields) =>
+	writer.create(firestore.collection(collectionName).doc(), {
+		...fields,
 		createdAt: now,
 	});
 
-/** Notifies a bar's owners, without reading who they are inside `writer`. */
-export const addBarNotification = (
-	{ firestore, now },
-	writer,
-	{ barId, type, params },
-) =>
-	writer.create(firestore.collection("barNotifications").doc(), {
-		barId,
-		type,
-		params,
-		createdAt: now,
-	});
+/** `notification` is `{ userId, type, params }`. */
+export const addUserNotification = (context, writer, notification) =>
+	addNotification(context, writer, "notifications", notification);
+
+/** `notification` is `{ barId, type, params }`. A trigger finds the bar's owners. */
+export const addBarNotification = (context, writer, notification) =>
+	addNotification(context, writer, "barNotifications", notification);
 
 /** Returns the `params` of every notification about `reservation`. */
 export const toReservationParams = ({ id, barName, startAt, partySize }) => ({

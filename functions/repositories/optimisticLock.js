@@ -13,7 +13,7 @@ const MAX_RETRY_COUNT = 50;
 const BACKOFF_STEP_MS = 20;
 
 /** Makes `batch` fail if the document has changed since `snapshot` was read. */
-export const requireUnchanged = (batch, snapshot) => {
+export const addPrecondition = (batch, snapshot) => {
 	// A write that changes no value keeps the document's update time.
 	const fields = { revision: FieldValue.increment(1) };
 	if (snapshot.exists)
@@ -21,10 +21,10 @@ export const requireUnchanged = (batch, snapshot) => {
 	else batch.create(snapshot.ref, fields);
 };
 
-/** Calls `readAndCommit({ isRetry })` until its batch meets no conflict. */
-export const retryOnConflict = (readAndCommit) => {
+/** Calls `attemptCommit({ isRetry })` until its batch meets no conflict. */
+export const retryOnConflict = (attemptCommit) => {
 	let attemptCount = 0;
-	return retry(() => readAndCommit({ isRetry: attemptCount++ > 0 }), {
+	return retry(() => attemptCommit({ isRetry: attemptCount++ > 0 }), {
 		retries: MAX_RETRY_COUNT,
 		delay: (attemptIndex) => random((attemptIndex + 1) * BACKOFF_STEP_MS),
 		shouldRetry: (error) => CONFLICT_CODES.includes(error.code),

@@ -53,7 +53,7 @@ export const addOrderPointEntry = (
 		delta,
 	});
 
-export const settleAsPaid = (context, order, paymentRef) =>
+export const settleOrderAsPaid = (context, order, paymentRef) =>
 	settleOrder(context, order, {
 		changes: {
 			status: OrderStatus.PAID,
@@ -75,7 +75,7 @@ export const settleAsPaid = (context, order, paymentRef) =>
 		},
 	});
 
-const settleAsFailed = (context, order, changes) =>
+const settleOrderAsFailed = (context, order, changes) =>
 	settleOrder(context, order, {
 		changes: { status: OrderStatus.FAILED, ...changes },
 		addSideEffects: (transaction) =>
@@ -85,20 +85,20 @@ const settleAsFailed = (context, order, changes) =>
 			}),
 	});
 
-export const settleAsDeclined = (context, order) =>
-	settleAsFailed(context, order, {
+export const settleOrderAsDeclined = (context, order) =>
+	settleOrderAsFailed(context, order, {
 		failureCode: ErrorCode.CARD_DECLINED,
 		reconcileAt: null,
 	});
 
 /** The gateway may yet capture the charge, so the order keeps its `reconcileAt`. */
-export const settleAsTimedOut = (context, order) =>
-	settleAsFailed(context, order, {
+export const settleOrderAsTimedOut = (context, order) =>
+	settleOrderAsFailed(context, order, {
 		failureCode: ErrorCode.GATEWAY_UNAVAILABLE,
 		reconcileUntil: getReconciliationDeadline(context.now),
 	});
 
-export const settleAsRefunded = (context, order) =>
+export const settleOrderAsRefunded = (context, order) =>
 	settleOrder(context, order, {
 		changes: {
 			status: OrderStatus.REFUNDED,
