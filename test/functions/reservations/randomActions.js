@@ -3,13 +3,9 @@ import { createRandom } from "../../../dev/random.js";
 import { buildDailyHours } from "../../../dev/seed/builders.js";
 import { addMinutes } from "../../../functions/domain/seoulTime.js";
 import { floorToSlot } from "../../../functions/domain/slots.js";
+import { getOutcome } from "../../support/refusals.js";
 import { getFridayTime } from "../../support/time.js";
-import {
-	buildGuest,
-	getOutcome,
-	GUEST,
-	RESERVATION_ACTIONS,
-} from "./fixture.js";
+import { buildGuest, GUEST, RESERVATION_ACTIONS } from "./fixture.js";
 
 export const SEAT_COUNT = 5;
 
@@ -88,11 +84,18 @@ const WEIGHTED_ACTIONS = [
 	[runSweep, 1],
 ].flatMap(([action, weight]) => Array(weight).fill(action));
 
+const readState = async ({ listRecords }) => {
+	const [reservations, activeReservations, seatDays] = await Promise.all(
+		["reservations", "activeReservations", "seatAvailability"].map(listRecords),
+	);
+	return { reservations, activeReservations, seatDays };
+};
+
 /**
  * Runs a sequence that depends on `seed` alone through the real handlers, and
- * yields every reservation after each step. The night crosses the 06:00 cut.
+ * resolves to the state after each step. The night crosses the 06:00 cut.
  */
-export async function* runRandomActions(server, { seed }) {
+export const runRandomActions = async (server, seed) => {
 	const random = createRandom(seed);
 	const guests = await Promise.all(
 		range(GUEST_COUNT).map(() => server.seedRecord("users", buildGuest())),
@@ -103,13 +106,14 @@ export async function* runRandomActions(server, { seed }) {
 	});
 	server.setNow(getFridayTime("03:45"));
 
-	let reservations = [];
+	const states = [];
 	for (const stepIndex of range(STEP_COUNT)) {
+		const reservations = states.at(-1)?.reservations ?? [];
 		const runAction = random.pickItem(WEIGHTED_ACTIONS);
 		await getOutcome(
 			runAction({ server, random, guests, reservations, stepIndex }),
 		);
-		reservations = await server.listRecords("reservations");
-		yield reservations;
+		states.push(await readState(server));
 	}
-}
+	return states;
+};
