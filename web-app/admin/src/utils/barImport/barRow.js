@@ -2,7 +2,7 @@ import {
 	barPositionSchema,
 	importedBarSchema,
 } from "@hanjari/functions/domain/bars";
-import { difference, range, uniqBy } from "es-toolkit";
+import { difference, memoize, range, uniqBy } from "es-toolkit";
 import { listValidationFailures } from "../validation.js";
 import {
 	parseCoordinate,
@@ -16,26 +16,28 @@ import { CellError, ImportRule } from "./importErrors.js";
 import { parseClosingTime, parseOpeningTime } from "./times.js";
 import { parseWeekdays } from "./weekdays.js";
 
-// Each parser also receives the values of the columns before it.
+// Each parser also receives the values of the columns before it. Memoized
+// columns repeat a few values over thousands of rows.
 const PARSER_BY_COLUMN = {
 	name: parseText,
-	foodType: parseFoodType,
+	foodType: memoize(parseFoodType),
 	address: parseText,
 	lat: parseCoordinate,
 	lng: parseCoordinate,
-	priceBand: parsePriceKrw,
-	seats: parseSeatCount,
-	opens: parseOpeningTime,
+	priceBand: memoize(parsePriceKrw),
+	seats: memoize(parseSeatCount),
+	opens: memoize(parseOpeningTime),
 	closes: (text, { opens }) => parseClosingTime(text, opens),
-	closedWeekdays: parseWeekdays,
+	closedWeekdays: memoize(parseWeekdays),
 	phone: parseText,
 };
 
-// The parsers return valid hours, and checking seven copies of them would triple the time.
-const rowSchema = importedBarSchema.omit(["openingHours"]);
+// The parsers return typed values and valid hours, so Yup, the slowest step,
+// casts nothing and skips the hours.
+const rowSchema = importedBarSchema.omit(["openingHours"]).strict();
 
 const parseCells = (textByColumn) => {
-	const values = { closedWeekdays: [], phone: "" };
+	const values = { name: "", address: "", phone: "", closedWeekdays: [] };
 	const failures = [];
 	for (const column of COLUMNS) {
 		const text = textByColumn[column];
