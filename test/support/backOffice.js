@@ -1,14 +1,12 @@
-import { execFileSync } from "node:child_process";
 import { once } from "node:events";
 import { readFile } from "node:fs/promises";
 import { createServer } from "node:http";
-import { resolve } from "node:path";
 import { retry } from "es-toolkit";
 import sirv from "sirv";
 import { getPorts, LOOPBACK_HOST } from "../../dev/addresses.js";
-import { ADMIN_VITE_ARGS } from "../../dev/runner/admin.js";
 import { connectBackend } from "./backend.js";
 import { linkTestSignIn, listCatalogBars } from "./backOfficeData.js";
+import { OUTPUT_DIRECTORY } from "./buildBackOffice.js";
 import { launchChromium } from "./chromium.js";
 
 const POLLING_OPTIONS = { retries: 240, delay: 250 };
@@ -44,6 +42,10 @@ export const createOperatorActions = (page, backend) => {
 				.getByRole("dialog")
 				.getByRole("button", { name, exact: true })
 				.click(),
+		saveForm: async () => {
+			await pressButton("Save");
+			await page.getByText("Saved", { exact: true }).waitFor();
+		},
 		followLink: (name) =>
 			page.getByRole("link", { name, exact: true }).first().click(),
 		chooseOption: (name) =>
@@ -53,15 +55,13 @@ export const createOperatorActions = (page, backend) => {
 				await page.getByLabel(label, { exact: true }).fill(value);
 		},
 		chooseFiles: (contentByName) =>
-			page
-				.locator("input[type=file]")
-				.setInputFiles(
-					Object.entries(contentByName).map(([name, content]) => ({
-						name,
-						mimeType: "",
-						buffer: Buffer.from(content),
-					})),
-				),
+			page.locator("input[type=file]").setInputFiles(
+				Object.entries(contentByName).map(([name, content]) => ({
+					name,
+					mimeType: "",
+					buffer: Buffer.from(content),
+				})),
+			),
 		waitForText: (text) => page.getByText(text).first().waitFor(),
 		/** Resolves to the text of each row, once the table has `rowCount` rows. */
 		waitForRows: async (rowCount) => {
@@ -85,31 +85,14 @@ export const createOperatorActions = (page, backend) => {
 };
 
 const serveBuild = async () => {
-	const port = getPorts().admin;
-	const outputDirectory = resolve(`.local/admin-${port}`);
-	execFileSync(
-		"node_modules/.bin/vite",
-		[
-			"build",
-			...ADMIN_VITE_ARGS,
-			`--outDir=${outputDirectory}`,
-			"--emptyOutDir",
-		],
-		{
-			env: { ...process.env, NODE_ENV: "production" },
-			stdio: "pipe",
-		},
-	);
-	const server = createServer(sirv(outputDirectory, { single: true })).listen(
-		port,
-		LOOPBACK_HOST,
-	);
+	const server = createServer(sirv(OUTPUT_DIRECTORY, { single: true }));
+	server.listen(getPorts().admin, LOOPBACK_HOST);
 	await once(server, "listening");
 	return server;
 };
 
 /**
- * Serves one build of the back office to a test file. Each test gets an empty
+ * Serves the built back office to a test file. Each test gets an empty
  * backend and a new `page`, and fails on an uncaught error in it.
  */
 export const setUpBackOffice = () => {
