@@ -1,25 +1,16 @@
-import { sortBy } from "es-toolkit";
-import sharp from "sharp";
-import { getEmulatorFunctionsUrl } from "../../dev/addresses.js";
 import { getDistanceMeters } from "../../functions/domain/distance.js";
-import { getPhotoUrl } from "../../functions/domain/photos.js";
 import { setUpBackOffice } from "../support/backOffice.js";
 import { getFridayTime } from "../support/time.js";
 
 const office = setUpBackOffice();
 
-const openBar = async (fields, subPath = "") => {
-	const bar = await office.seedBar(fields);
-	await office.openAsOperator(`/bars/${bar.id}${subPath}`);
+const openBar = async () => {
+	const bar = await office.seedBar();
+	await office.openAsOperator(`/bars/${bar.id}`);
 	return bar;
 };
 
 const getBar = ({ id }) => office.getRecord(`bars/${id}`);
-
-const saveForm = async () => {
-	await office.pressButton("Save");
-	await office.waitForText(/^Saved$/);
-};
 
 test("onboards and publishes a bar, which a guest then books", async () => {
 	const owner = await office.seedUser();
@@ -69,7 +60,7 @@ describe("details", () => {
 		await office.chooseOption("Social");
 		await office.fillFields({ "Counter seats": "5", "Cover charge (₩)": "" });
 		await office.page.getByLabel("Single portions").uncheck();
-		await saveForm();
+		await office.saveForm();
 
 		expect(await getBar(bar)).toMatchObject({
 			mood: "social",
@@ -85,7 +76,7 @@ describe("details", () => {
 		await office.page.getByRole("checkbox", { name: "Sunday" }).uncheck();
 		await office.fillFields({ "Monday closes": "04:30" });
 		await office.pressButton("Copy Monday's hours to all open days");
-		await saveForm();
+		await office.saveForm();
 
 		expect((await getBar(bar)).openingHours).toEqual(
 			[1, 2, 3, 4, 5, 6].map((weekday) => ({
@@ -105,7 +96,7 @@ describe("details", () => {
 			seats: 3,
 		});
 
-		await saveForm();
+		await office.saveForm();
 
 		expect(await getBar(bar)).toMatchObject({
 			closedDates: ["2027-01-20", "2027-02-01"],
@@ -120,7 +111,7 @@ describe("details", () => {
 			"Date to close": "2027-02-01",
 		});
 
-		await saveForm();
+		await office.saveForm();
 
 		expect((await getBar(bar)).closedDates).toEqual(["2027-02-01"]);
 	});
@@ -130,7 +121,7 @@ describe("details", () => {
 
 		await office.page.getByLabel("Latitude").clear();
 		await office.page.keyboard.type("37.5005");
-		await saveForm();
+		await office.saveForm();
 
 		expect((await getBar(bar)).lat).toBe(37.5005);
 	});
@@ -143,7 +134,7 @@ describe("details", () => {
 			.boundingBox();
 
 		await office.page.mouse.click(x, y + height / 2);
-		await saveForm();
+		await office.saveForm();
 
 		expect(getDistanceMeters(bar, await getBar(bar))).toBeCloseTo(50, -1);
 	});
@@ -173,6 +164,32 @@ describe("details", () => {
 		expect(await office.page.getByLabel("Name").inputValue()).toBe("별빛한잔");
 	});
 
+	test("asks before Back drops unsaved edits", async () => {
+		const bar = await office.seedBar();
+		await office.openAsOperator("/bars");
+		await office.followLink(bar.name);
+		await office.fillFields({ Name: "별빛한잔" });
+
+		await office.page.evaluate(() => history.back());
+		await office.pressDialogButton("Stay");
+
+		expect(await office.page.getByLabel("Name").inputValue()).toBe("별빛한잔");
+	});
+
+	test("shows what others changed in a form without edits", async () => {
+		const bar = await openBar();
+		await office.page.getByLabel("Name").waitFor();
+		await office.updateRecord(`bars/${bar.id}`, {
+			closedDates: ["2027-01-20"],
+		});
+
+		await office.page.evaluate(() =>
+			dispatchEvent(new Event("visibilitychange")),
+		);
+
+		await office.waitForText("Jan 20, 2027");
+	});
+
 	test("saves the same edits after a save failed offline", async () => {
 		const bar = await openBar();
 		await office.fillFields({ Name: "별빛한잔" });
@@ -181,125 +198,9 @@ describe("details", () => {
 		await office.waitForText("We couldn't reach the server");
 
 		await office.page.context().setOffline(false);
-		await saveForm();
+		await office.saveForm();
 
 		expect((await getBar(bar)).name).toBe("별빛한잔");
-	});
-});
-
-describe("photos", () => {
-	test("resizes an upload, which is then served as immutable", async () => {
-		const bar = await openBar({}, "/photos");
-		const noise = { type: "gaussian", mean: 128, sigma: 80 };
-		const image = sharp({
-			create: {
-				width: 2000,
-				height: 1500,
-				channels: 3,
-				background: "black",
-				noise,
-			},
-		});
-
-		await office.chooseFiles({ "room.png": await image.png().toBuffer() });
-		await office.waitForText("Photos 1 / 10");
-
-		const [photoId] = (await getBar(bar)).photos;
-		const response = await office.page.request.get(
-			getPhotoUrl(getEmulatorFunctionsUrl(), photoId, "full"),
-		);
-		expect(response.headers()["cache-control"]).toContain("immutable");
-		expect(await sharp(await response.body()).metadata()).toMatchObject({
-			format: "jpeg",
-			width: 1440,
-			height: 1080,
-		});
-	});
-
-	test("reorders photos", async () => {
-		const bar = await openBar({ photoCount: 2 }, "/photos");
-
-		await office.pressButton("Move photo 2 earlier");
-		await office.page
-			.locator(`img[alt="photo 1"][src*="${bar.photos[1]}"]`)
-			.waitFor();
-
-		expect((await getBar(bar)).photos).toEqual(bar.photos.toReversed());
-	});
-
-	test("deletes a photo", async () => {
-		const bar = await openBar({ photoCount: 2 }, "/photos");
-
-		await office.pressButton("Delete photo 1");
-		await office.pressDialogButton("Delete");
-		await office.waitForText("Photos 1 / 10");
-
-		expect((await getBar(bar)).photos).toEqual([bar.photos[1]]);
-	});
-});
-
-describe("menu", () => {
-	const openMenu = async () => {
-		const bar = await office.seedBar();
-		await office.seedMenuItem(bar, { name: "Highball", order: 0 });
-		await office.seedMenuItem(bar, { name: "Sake", order: 1 });
-		await office.openAsOperator(`/bars/${bar.id}/menu`);
-	};
-
-	const listMenuItems = async () =>
-		sortBy(await office.listRecords("menuItems"), ["order"]);
-
-	test("adds an item", async () => {
-		await openMenu();
-
-		await office.pressButton("Add an item");
-		await office.fillFields({ "Item name": "Lager", "Price (₩)": "7000" });
-		await office.chooseOption("Beer");
-		await saveForm();
-
-		expect((await listMenuItems())[2]).toMatchObject({
-			name: "Lager",
-			priceKrw: 7000,
-			illustration: "beer",
-		});
-	});
-
-	test("keeps an item sold out that sold out during its edit", async () => {
-		await openMenu();
-		await office.pressButton("Edit Highball");
-		const [{ id }] = await listMenuItems();
-		await office.updateRecord(`menuItems/${id}`, { available: false });
-
-		await office.fillFields({ "Price (₩)": "9500" });
-		await saveForm();
-
-		expect((await listMenuItems())[0]).toMatchObject({
-			priceKrw: 9500,
-			available: false,
-		});
-	});
-
-	test("reorders items", async () => {
-		await openMenu();
-
-		await office.pressButton("Move Sake earlier");
-		await office.page.locator("tr:first-child", { hasText: "Sake" }).waitFor();
-
-		expect(await listMenuItems()).toMatchObject([
-			{ name: "Sake" },
-			{ name: "Highball" },
-		]);
-	});
-
-	test("deletes an item", async () => {
-		await openMenu();
-
-		await office.pressButton("Delete Highball");
-		await office.pressDialogButton("Delete");
-
-		expect(await office.waitForRows(1)).toEqual([
-			expect.stringContaining("Sake"),
-		]);
 	});
 });
 

@@ -1,3 +1,4 @@
+import { range } from "es-toolkit";
 import { setUpBackOffice } from "../support/backOffice.js";
 import {
 	seedFaq,
@@ -60,6 +61,20 @@ test("lists an inquiry as answered after its answer is sent", async () => {
 	expect(await office.page.getByRole("dialog").innerText()).toContain(
 		"They are there now.",
 	);
+});
+
+test("returns to the previous page when a page's only inquiry is answered", async () => {
+	const guest = await office.seedGuest();
+	await Promise.all(range(21).map(() => seedInquiry(office, guest)));
+	await office.openAsOperator("/inquiries");
+	await office.pressButton("Next page");
+	await office.waitForRows(1);
+
+	await office.pressButton("Answer");
+	await office.fillFields({ Answer: "They are there now." });
+	await office.pressButton("Send answer");
+
+	expect(await office.waitForRows(20)).toHaveLength(20);
 });
 
 test.each([
@@ -132,20 +147,22 @@ describe("FAQs", () => {
 });
 
 describe("members", () => {
-	test.each(["최유", "abcd-2345"])(
-		"finds a member by %j",
-		async (searchText) => {
-			await office.seedUser({ displayName: "최유진", memberCode: "ABCD2345" });
-			await office.openAsOperator("/members");
-			await office.waitForRows(2);
+	test.each([
+		["최유진", "유진"],
+		["최유진", "abcd-2345"],
+		["Alex Kim", "aLEX k"],
+		["Jonathan", "jonathan"],
+	])("finds %s by %j", async (displayName, searchText) => {
+		await office.seedUser({ displayName, memberCode: "ABCD2345" });
+		await office.openAsOperator("/members");
+		await office.waitForRows(2);
 
-			await office.page.getByRole("searchbox").fill(searchText);
+		await office.page.getByRole("searchbox").fill(searchText);
 
-			expect(await office.waitForRows(1)).toEqual([
-				expect.stringContaining("최유진"),
-			]);
-		},
-	);
+		expect(await office.waitForRows(1)).toEqual([
+			expect.stringContaining(displayName),
+		]);
+	});
 
 	test("lifts a suspension", async () => {
 		const guest = await office.seedGuest({

@@ -76,10 +76,8 @@ const BarImportPage = () => {
 						<span className="field-label">{t("barImport.encoding")}</span>
 						<SegmentedControl
 							label={t("barImport.encoding")}
-							options={CSV_ENCODINGS.map((value) => ({
-								value,
-								label: t(`barImport.encodings.${value}`),
-							}))}
+							options={CSV_ENCODINGS}
+							getOptionLabel={(value) => t(`barImport.encodings.${value}`)}
 							value={source.encoding}
 							onChange={(encoding) => changeSource({ encoding })}
 						/>

@@ -64,10 +64,10 @@ const BarsPage = () => {
 					/>
 					<SegmentedControl
 						label={t("common.status")}
-						options={STATUSES.map((value) => ({
-							value,
-							label: value ? t(`barStatuses.${value}`) : t("bars.all"),
-						}))}
+						options={STATUSES}
+						getOptionLabel={(value) =>
+							value ? t(`barStatuses.${value}`) : t("bars.all")
+						}
 						value={status}
 						onChange={(value) => changeFilters({ status: value })}
 					/>

@@ -57,10 +57,8 @@ const InquiriesPage = () => {
 			<Card>
 				<SegmentedControl
 					label={t("common.status")}
-					options={STATUSES.map((value) => ({
-						value,
-						label: t(`inquiries.statuses.${value}`),
-					}))}
+					options={STATUSES}
+					getOptionLabel={(value) => t(`inquiries.statuses.${value}`)}
 					value={status}
 					onChange={(value) => changeFilters({ status: value })}
 				/>

@@ -1,4 +1,5 @@
 import { OrderStatus } from "@hanjari/functions/domain/enums";
+import { formatKrw } from "@hanjari/functions/domain/numberText";
 import { useTranslation } from "react-i18next";
 import BarLink from "../components/bars/BarLink.jsx";
 import Badge from "../components/common/Badge.jsx";
@@ -9,7 +10,7 @@ import PagedTable from "../components/common/PagedTable.jsx";
 import PageHeader from "../components/layout/PageHeader.jsx";
 import MemberLookupLink from "../components/members/MemberLookupLink.jsx";
 import { useUnsettledOrders } from "../queries/payments.js";
-import { formatDayAndTime, formatKrw } from "../utils/formatters.js";
+import { formatDayAndTime } from "../utils/formatters.js";
 
 const PaymentsPage = () => {
 	const { t } = useTranslation();
@@ -24,15 +25,16 @@ const PaymentsPage = () => {
 			),
 		},
 		{
-			header: t("common.bar"),
+			header: `${t("common.bar")} · ${t("common.guest")}`,
 			className: "wrapping",
-			renderCell: ({ barId, barName }) => (
-				<BarLink barId={barId} name={barName} />
+			renderCell: ({ barId, barName, userId }) => (
+				<>
+					<BarLink barId={barId} name={barName} />
+					<p className="caption">
+						<MemberLookupLink userId={userId} />
+					</p>
+				</>
 			),
-		},
-		{
-			header: t("common.guest"),
-			renderCell: ({ userId }) => <MemberLookupLink userId={userId} />,
 		},
 		{
 			header: t("payments.cardAmount"),

@@ -57,10 +57,8 @@ const ReviewReportsPage = () => {
 			<Card>
 				<SegmentedControl
 					label={t("common.status")}
-					options={STATUSES.map((value) => ({
-						value,
-						label: t(`reviews.statuses.${value}`),
-					}))}
+					options={STATUSES}
+					getOptionLabel={(value) => t(`reviews.statuses.${value}`)}
 					value={status}
 					onChange={(value) => changeFilters({ status: value })}
 				/>

@@ -11,6 +11,8 @@ export const useFaqs = () =>
 
 export const useSaveFaq = () => useCallable("saveFaq");
 
-export const useDeleteFaq = () => useCallable("deleteFaq");
+export const useDeleteFaq = () =>
+	useCallable("deleteFaq", (faqId) => ({ faqId }));
 
-export const useReorderFaqs = () => useCallable("reorderFaqs");
+export const useReorderFaqs = () =>
+	useCallable("reorderFaqs", (faqIds) => ({ faqIds }));

@@ -1,35 +1,28 @@
 import { memberCodeSchema } from "@hanjari/functions/domain/memberCodes";
-import { normalizeText } from "@hanjari/functions/domain/text";
-import { and, collection, or, orderBy, query, where } from "firebase/firestore";
+import { toSearchKey } from "@hanjari/functions/domain/substringIndex";
+import { collection, or, orderBy, query, where } from "firebase/firestore";
 import { usePagedRecords, useRecord, useRecords } from "./reads.js";
 import { useCallable } from "./writes.js";
 
-const LAST_CODE_POINT = "\u{10FFFF}";
-
 const queryMembers = (firestore, searchText) => {
 	const users = collection(firestore, "users");
-	if (!searchText) return query(users, orderBy("createdAt", "desc"));
+	const searchKey = toSearchKey(searchText);
+	if (!searchKey) return query(users, orderBy("createdAt", "desc"));
 
-	const namePrefixFilter = and(
-		where("displayName", ">=", searchText),
-		where("displayName", "<", searchText + LAST_CODE_POINT),
-	);
+	const nameFilter = where("searchKeys", "array-contains", searchKey);
+	if (!memberCodeSchema.isValidSync(searchText))
+		return query(users, nameFilter);
+
 	// A name of eight letters has the form of a code too.
-	const filter = memberCodeSchema.isValidSync(searchText)
-		? or(
-				namePrefixFilter,
-				where("memberCode", "==", memberCodeSchema.cast(searchText)),
-			)
-		: namePrefixFilter;
-	return query(users, filter, orderBy("displayName"));
+	const memberCode = memberCodeSchema.cast(searchText);
+	return query(users, or(nameFilter, where("memberCode", "==", memberCode)));
 };
 
-/** Matches a member code or the start of a name; without text, lists the newest members. */
+/** Matches a member code or any part of a name; without text, lists the newest members. */
 export const useMembers = (searchText) =>
 	usePagedRecords({
 		queryKey: ["users", { searchText }],
-		getSource: (firestore) =>
-			queryMembers(firestore, normalizeText(searchText)),
+		getSource: (firestore) => queryMembers(firestore, searchText),
 	});
 
 export const useMember = (userId) => useRecord("users", userId);

@@ -13,6 +13,8 @@ export const useMenuItems = (barId) =>
 
 export const useSaveMenuItem = () => useCallable("saveMenuItem");
 
-export const useRemoveMenuItem = () => useCallable("removeMenuItem");
+export const useRemoveMenuItem = () =>
+	useCallable("removeMenuItem", (menuItemId) => ({ menuItemId }));
 
-export const useReorderMenuItems = () => useCallable("reorderMenuItems");
+export const useReorderMenuItems = (barId) =>
+	useCallable("reorderMenuItems", (menuItemIds) => ({ barId, menuItemIds }));

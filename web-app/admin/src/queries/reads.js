@@ -72,12 +72,15 @@ export const usePagedRecords = ({ queryKey, getSource }) => {
 	}
 
 	const cursor = cursors.at(-1);
+	const showPreviousPage = () => setCursors(cursors.slice(0, -1));
 	const { data, error, isPlaceholderData, refetch } = useServerRead({
 		queryKey: [...queryKey, { afterId: cursor?.id }],
 		readData: (firestore) => readPage(getSource(firestore), cursor),
 		// Rows stay while the next ones load; an empty state would read as the result.
 		placeholderData: (page) => (page?.records.length > 0 ? page : undefined),
 	});
+	// The last row of a later page was answered or removed.
+	if (data?.records.length === 0 && cursor) showPreviousPage();
 
 	return {
 		data: data?.records,
@@ -87,6 +90,6 @@ export const usePagedRecords = ({ queryKey, getSource }) => {
 		pageNumber: cursors.length + 1,
 		hasNextPage: Boolean(data?.nextCursor),
 		showNextPage: () => setCursors([...cursors, data.nextCursor]),
-		showPreviousPage: () => setCursors(cursors.slice(0, -1)),
+		showPreviousPage,
 	};
 };

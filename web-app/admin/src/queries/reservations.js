@@ -1,4 +1,3 @@
-import { ACTIVE_RESERVATION_STATUSES } from "@hanjari/functions/domain/enums";
 import { addDays, toInstant } from "@hanjari/functions/domain/seoulTime";
 import { collection, orderBy, query, where } from "firebase/firestore";
 import { usePagedRecords, useRecordCount, useRecords } from "./reads.js";
@@ -33,11 +32,10 @@ export const useMemberReservations = (userId) =>
 
 export const useActiveReservations = (barId) =>
 	useRecords({
-		queryKey: ["reservations", { barId }],
+		queryKey: ["activeReservations", { barId }],
 		getSource: (firestore) =>
 			query(
-				collection(firestore, "reservations"),
+				collection(firestore, "activeReservations"),
 				where("barId", "==", barId),
-				where("status", "in", ACTIVE_RESERVATION_STATUSES),
 			),
 	});

@@ -1,4 +1,5 @@
 import { useMutation, useQueryClient } from "@tanstack/react-query";
+import { identity } from "es-toolkit";
 import { httpsCallable } from "firebase/functions";
 import { useServices } from "../context/ServicesContext.js";
 
@@ -27,7 +28,7 @@ export const useServerWrite = (sendRequest) => {
 	});
 };
 
-export const useCallable = (name) =>
-	useServerWrite((functions, payload) =>
-		callFunction(functions, name, payload),
+export const useCallable = (name, toPayload = identity) =>
+	useServerWrite((functions, variables) =>
+		callFunction(functions, name, toPayload(variables)),
 	);

@@ -42,6 +42,10 @@
 	svg {
 		font-size: 18px;
 	}
+
+	.button {
+		margin: -6px -10px -6px auto;
+	}
 }
 
 .empty-state {

@@ -68,8 +68,12 @@
 
 .counter-grid {
 	display: grid;
-	grid-template-columns: repeat(auto-fit, minmax(260px, 1fr));
+	grid-template-columns: 1fr 1fr;
 	gap: 16px;
+
+	@media (min-width: 1180px) {
+		grid-template-columns: repeat(4, 1fr);
+	}
 }
 
 .counter-tile {

@@ -9,10 +9,6 @@ import i18n from "../config/i18n.js";
 // Times are Seoul's, whatever the browser's zone. A component that uses these
 // also calls useTranslation, which renders it again when the language changes.
 
-export const formatNumber = (value) => value.toLocaleString(i18n.language);
-
-export const formatKrw = (amountKrw) => `₩${formatNumber(amountKrw)}`;
-
 export const formatDay = (instant) =>
 	instant.toLocaleDateString(i18n.language, {
 		timeZone: SEOUL_TIME_ZONE,

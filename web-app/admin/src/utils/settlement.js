@@ -1,3 +1,4 @@
+import { summarizeSales } from "@hanjari/functions/domain/sales";
 import { addDays } from "@hanjari/functions/domain/seoulTime";
 import { sumBy } from "es-toolkit";
 
@@ -25,25 +26,19 @@ export const getMonthToDate = (endDate) => ({
 export const getPreviousMonth = (date) =>
 	getMonthToDate(addDays(getMonthToDate(date).startDate, -1));
 
-// `dailySales` is net of refunds, and lacks each counter that was never incremented.
-const toSettlementDay = ({
-	businessDate,
-	orderCount = 0,
-	salesKrw = 0,
-	cardChargedKrw = 0,
-	pointsUsed = 0,
-	refundCount = 0,
-	refundedKrw = 0,
-}) => ({
-	businessDate,
-	paidCount: orderCount + refundCount,
-	grossKrw: salesKrw + refundedKrw,
-	refundCount,
-	refundedKrw,
-	netKrw: salesKrw,
-	cardKrw: cardChargedKrw,
-	pointsKrw: pointsUsed,
-});
+const toSettlementDay = (record) => {
+	const sales = summarizeSales([record]);
+	return {
+		businessDate: record.businessDate,
+		paidCount: sales.orderCount + sales.refundCount,
+		grossKrw: sales.salesKrw + sales.refundedKrw,
+		refundCount: sales.refundCount,
+		refundedKrw: sales.refundedKrw,
+		netKrw: sales.salesKrw,
+		cardKrw: sales.cardChargedKrw,
+		pointsKrw: sales.pointsUsed,
+	};
+};
 
 /** Leaves out the business dates that had no payment. */
 export const listSettlementDays = (dailySales) =>

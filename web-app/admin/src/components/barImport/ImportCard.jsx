@@ -36,16 +36,13 @@ const ImportCard = ({ bars, importBars }) => {
 		);
 	}
 
-	const statusOptions = Object.values(BarStatus).map((value) => ({
-		value,
-		label: t(`barImport.statuses.${value}`),
-	}));
 	const actions = (
 		<div className="row">
 			{!isPending && (
 				<SegmentedControl
 					label={t("common.status")}
-					options={statusOptions}
+					options={Object.values(BarStatus)}
+					getOptionLabel={(value) => t(`barImport.statuses.${value}`)}
 					value={status}
 					onChange={setStatus}
 				/>

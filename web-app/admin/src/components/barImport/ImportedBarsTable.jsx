@@ -1,6 +1,6 @@
+import { formatKrw } from "@hanjari/functions/domain/numberText";
 import { difference, range } from "es-toolkit";
 import { useTranslation } from "react-i18next";
-import { formatKrw } from "../../utils/formatters.js";
 import Excerpt from "../common/Excerpt.jsx";
 import PreviewTable from "./PreviewTable.jsx";
 

@@ -1,5 +1,6 @@
 import { BAR_DEFAULTS, barSchema } from "@hanjari/functions/domain/bars";
 import { difference, range } from "es-toolkit";
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { useShowToast } from "../../context/ToastContext.jsx";
 import { useSaveBar } from "../../queries/bars.js";
@@ -34,12 +35,20 @@ const EMPTY_VALUES = {
 	})),
 };
 
-/** Edits `bar`, or a new bar without it. `onSaved` receives the bar's id. */
-const BarForm = ({ bar, onSaved }) => {
+/**
+ * Edits `bar`, or a new bar without it. `onSaved` receives the bar's id.
+ * `onOutdated` is called when `bar` has changed under a form without edits.
+ */
+const BarForm = ({ bar, onSaved, onOutdated }) => {
 	const { t } = useTranslation();
 	const showToast = useShowToast();
 	const saveBar = useSaveBar();
-	const { id: barId, initialValues, toEdit } = useRecordEdit(bar, EMPTY_VALUES);
+	const {
+		id: barId,
+		initialValues,
+		isOutdated,
+		toEdit,
+	} = useRecordEdit(bar, EMPTY_VALUES);
 
 	const form = useSchemaForm({
 		schema: barSchema,
@@ -56,6 +65,10 @@ const BarForm = ({ bar, onSaved }) => {
 			onSaved(barId);
 		},
 	});
+
+	useEffect(() => {
+		if (isOutdated && !form.dirty) onOutdated();
+	}, [isOutdated, form.dirty, onOutdated]);
 
 	return (
 		<SchemaForm form={form}>

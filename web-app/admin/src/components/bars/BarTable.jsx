@@ -1,6 +1,7 @@
+import { formatKrw } from "@hanjari/functions/domain/numberText";
 import { useTranslation } from "react-i18next";
 import { useStations } from "../../queries/stations.js";
-import { formatKrw, formatStationName } from "../../utils/formatters.js";
+import { formatStationName } from "../../utils/formatters.js";
 import PagedTable from "../common/PagedTable.jsx";
 import BarStatusBadges from "./BarStatusBadges.jsx";
 import BarSummary from "./BarSummary.jsx";

@@ -1,21 +1,16 @@
+import { formatKrw } from "@hanjari/functions/domain/numberText";
 import { useTranslation } from "react-i18next";
-import { IoCreateOutline } from "react-icons/io5";
 import {
 	useRemoveMenuItem,
 	useReorderMenuItems,
 } from "../../queries/menuItems.js";
-import { formatKrw } from "../../utils/formatters.js";
 import Badge from "../common/Badge.jsx";
-import DeleteButton from "../common/DeleteButton.jsx";
-import ErrorNotice from "../common/ErrorNotice.jsx";
-import IconButton from "../common/IconButton.jsx";
 import Illustration from "../common/Illustration.jsx";
-import ReorderButtons from "../common/ReorderButtons.jsx";
-import Table from "../common/Table.jsx";
+import OrderedTable from "../common/OrderedTable.jsx";
 
 const MenuTable = ({ barId, menuItems, onEdit }) => {
 	const { t } = useTranslation();
-	const reorderMenuItems = useReorderMenuItems();
+	const reorderMenuItems = useReorderMenuItems(barId);
 	const removeMenuItem = useRemoveMenuItem();
 
 	const columns = [
@@ -50,41 +45,17 @@ const MenuTable = ({ barId, menuItems, onEdit }) => {
 		},
 	];
 
-	const renderActions = (menuItem) => (
-		<>
-			<ReorderButtons
-				ids={menuItems.map(({ id }) => id)}
-				id={menuItem.id}
-				name={menuItem.name}
-				isBusy={reorderMenuItems.isPending}
-				onReorder={(menuItemIds) =>
-					reorderMenuItems.mutate({ barId, menuItemIds })
-				}
-			/>
-			<IconButton
-				icon={IoCreateOutline}
-				label={t("common.editNamed", { name: menuItem.name })}
-				onClick={() => onEdit(menuItem)}
-			/>
-			<DeleteButton
-				name={menuItem.name}
-				message={t("menu.deleteMessage")}
-				mutation={removeMenuItem}
-				variables={{ menuItemId: menuItem.id }}
-			/>
-		</>
-	);
-
 	return (
-		<>
-			<ErrorNotice error={reorderMenuItems.error} />
-			<Table
-				label={t("barTabs.menu")}
-				columns={columns}
-				rows={menuItems}
-				renderActions={renderActions}
-			/>
-		</>
+		<OrderedTable
+			label={t("barTabs.menu")}
+			columns={columns}
+			rows={menuItems}
+			getRowName={({ name }) => name}
+			reorderMutation={reorderMenuItems}
+			deleteMutation={removeMenuItem}
+			deleteMessage={t("menu.deleteMessage")}
+			onEdit={onEdit}
+		/>
 	);
 };
 

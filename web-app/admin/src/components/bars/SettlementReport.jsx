@@ -1,8 +1,9 @@
+import { formatKrw, formatNumber } from "@hanjari/functions/domain/numberText";
 import { useTranslation } from "react-i18next";
 import { IoDownloadOutline } from "react-icons/io5";
 import { useSettlementDays } from "../../queries/payments.js";
 import { downloadCsv } from "../../utils/csvExport.js";
-import { formatDate, formatKrw, formatNumber } from "../../utils/formatters.js";
+import { formatDate } from "../../utils/formatters.js";
 import {
 	SETTLEMENT_FIELDS,
 	sumSettlementDays,

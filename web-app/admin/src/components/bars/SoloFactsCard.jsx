@@ -9,13 +9,6 @@ import NumberField from "../form/NumberField.jsx";
 const SoloFactsCard = () => {
 	const { t } = useTranslation();
 	const [{ value: mood }, , { setValue: setMood }] = useField("mood");
-	const moodOptions = [
-		{ value: null, label: t("barForm.noMood") },
-		...Object.values(Mood).map((value) => ({
-			value,
-			label: t(`moods.${value}`),
-		})),
-	];
 
 	return (
 		<Card
@@ -27,7 +20,10 @@ const SoloFactsCard = () => {
 					<span className="field-label">{t("barFields.mood")}</span>
 					<SegmentedControl
 						label={t("barFields.mood")}
-						options={moodOptions}
+						options={[null, ...Object.values(Mood)]}
+						getOptionLabel={(value) =>
+							value ? t(`moods.${value}`) : t("barForm.noMood")
+						}
 						value={mood}
 						onChange={setMood}
 					/>

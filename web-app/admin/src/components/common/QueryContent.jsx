@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import Button from "./Button.jsx";
 import ErrorState from "./ErrorState.jsx";
 import Notice from "./Notice.jsx";
 import TableSkeleton from "./TableSkeleton.jsx";
@@ -18,7 +19,12 @@ const QueryContent = ({
 	// A failed refetch keeps the content, which may hold unsaved edits.
 	return (
 		<>
-			{error && <Notice tone="warning">{t("common.refreshFailed")}</Notice>}
+			{error && (
+				<Notice tone="warning">
+					{t("common.refreshFailed")}
+					<Button onClick={() => refetch()}>{t("common.retry")}</Button>
+				</Notice>
+			)}
 			{data === null || data.length === 0 ? empty : children(data)}
 		</>
 	);

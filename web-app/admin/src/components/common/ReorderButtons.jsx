@@ -11,7 +11,7 @@ import IconButton from "./IconButton.jsx";
 const ReorderButtons = ({ ids, id, name, isHorizontal, isBusy, onReorder }) => {
 	const { t } = useTranslation();
 	const index = ids.indexOf(id);
-	const swapWith = (otherIndex) =>
+	const swapIds = (otherIndex) =>
 		onReorder(ids.with(index, ids[otherIndex]).with(otherIndex, id));
 
 	return (
@@ -20,13 +20,13 @@ const ReorderButtons = ({ ids, id, name, isHorizontal, isBusy, onReorder }) => {
 				icon={isHorizontal ? IoArrowBack : IoArrowUp}
 				label={t("common.moveEarlier", { name })}
 				isDisabled={isBusy || index === 0}
-				onClick={() => swapWith(index - 1)}
+				onClick={() => swapIds(index - 1)}
 			/>
 			<IconButton
 				icon={isHorizontal ? IoArrowForward : IoArrowDown}
 				label={t("common.moveLater", { name })}
 				isDisabled={isBusy || index === ids.length - 1}
-				onClick={() => swapWith(index + 1)}
+				onClick={() => swapIds(index + 1)}
 			/>
 		</>
 	);

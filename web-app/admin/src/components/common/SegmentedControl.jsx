@@ -1,20 +1,26 @@
 import { useId } from "react";
 
-/** `options` holds `{ value, label }`. */
-const SegmentedControl = ({ label, options, value, onChange }) => {
+const SegmentedControl = ({
+	label,
+	options,
+	getOptionLabel,
+	value,
+	onChange,
+}) => {
 	const groupName = useId();
+
 	return (
 		<div className="segmented-control" role="radiogroup" aria-label={label}>
 			{options.map((option) => (
-				<label key={String(option.value)}>
+				<label key={String(option)}>
 					<input
 						type="radio"
 						className="overlay-input"
 						name={groupName}
-						checked={option.value === value}
-						onChange={() => onChange(option.value)}
+						checked={option === value}
+						onChange={() => onChange(option)}
 					/>
-					{option.label}
+					{getOptionLabel(option)}
 				</label>
 			))}
 		</div>

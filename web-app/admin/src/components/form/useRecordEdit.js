@@ -1,5 +1,5 @@
 import { pickChanges } from "@hanjari/functions/domain/edits";
-import { pick } from "es-toolkit";
+import { isEqual, pick } from "es-toolkit";
 import { useState } from "react";
 
 /**
@@ -8,14 +8,16 @@ import { useState } from "react";
  */
 export const useRecordEdit = (record, emptyValues) => {
 	const [id] = useState(() => record?.id ?? crypto.randomUUID());
-	const [initialValues] = useState(() =>
-		record ? pick(record, Object.keys(emptyValues)) : emptyValues,
-	);
+	const storedValues = record
+		? pick(record, Object.keys(emptyValues))
+		: emptyValues;
+	const [initialValues] = useState(storedValues);
 	const isNew = !record;
 
 	return {
 		id,
 		initialValues,
+		isOutdated: !isEqual(storedValues, initialValues),
 		toEdit: (values) => ({
 			isNew,
 			changes: isNew ? values : pickChanges(initialValues, values),

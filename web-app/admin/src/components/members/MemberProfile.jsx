@@ -1,4 +1,5 @@
 import { UserStatus } from "@hanjari/functions/domain/enums";
+import { formatNumber } from "@hanjari/functions/domain/numberText";
 import { isSuspended } from "@hanjari/functions/domain/suspension";
 import { useTranslation } from "react-i18next";
 import { useNow } from "../../queries/clock.js";
@@ -7,7 +8,6 @@ import {
 	formatDay,
 	formatDayAndTime,
 	formatMemberName,
-	formatNumber,
 } from "../../utils/formatters.js";
 import BarLink from "../bars/BarLink.jsx";
 import Card from "../common/Card.jsx";

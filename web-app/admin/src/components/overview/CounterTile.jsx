@@ -1,7 +1,7 @@
+import { formatNumber } from "@hanjari/functions/domain/numberText";
 import { useTranslation } from "react-i18next";
 import { IoChevronForward } from "react-icons/io5";
 import { Link } from "react-router";
-import { formatNumber } from "../../utils/formatters.js";
 import Illustration from "../common/Illustration.jsx";
 
 const CounterTile = ({

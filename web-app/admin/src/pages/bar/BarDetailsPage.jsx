@@ -4,13 +4,16 @@ import BarForm from "../../components/bars/BarForm.jsx";
 
 const BarDetailsPage = () => {
 	const bar = useOutletContext();
-	// Each save starts a new form from the stored bar, with others' changes in it.
-	const [saveCount, setSaveCount] = useState(0);
+	// A new key starts the form again from the stored bar, with others' changes in it.
+	const [formKey, setFormKey] = useState(0);
+	const restartForm = () => setFormKey(formKey + 1);
+
 	return (
 		<BarForm
-			key={saveCount}
+			key={formKey}
 			bar={bar}
-			onSaved={() => setSaveCount(saveCount + 1)}
+			onSaved={restartForm}
+			onOutdated={restartForm}
 		/>
 	);
 };
