@@ -20,16 +20,16 @@ jest.mock("../../src/components/common/ScreenHeader", () =>
 jest.mock("../../src/components/common/Chip", () =>
 	mockWithProfiler("common/Chip"),
 );
-jest.mock("../../src/components/guest/ServiceCallPanel", () =>
+jest.mock("../../src/components/guest/table/ServiceCallPanel", () =>
 	mockWithProfiler("guest/ServiceCallPanel"),
 );
-jest.mock("../../src/components/guest/RunningTotalCard", () =>
+jest.mock("../../src/components/guest/table/RunningTotalCard", () =>
 	mockWithProfiler("guest/RunningTotalCard"),
 );
-jest.mock("../../src/components/guest/CheckoutFooter", () =>
+jest.mock("../../src/components/guest/table/CheckoutFooter", () =>
 	mockWithProfiler("guest/CheckoutFooter"),
 );
-jest.mock("../../src/components/guest/TableMenuRow", () =>
+jest.mock("../../src/components/guest/table/TableMenuRow", () =>
 	mockWithProfiler("guest/TableMenuRow", ({ menuItem }) => menuItem.name),
 );
 

@@ -13,8 +13,10 @@ import { chooseOption, pressButton, typeText } from "../support/interactions";
 import { renderedIds } from "../support/renderProfiler";
 import { FRIDAY, getFridayTime, getSaturdayTime } from "../support/time";
 
-jest.mock("../../src/components/guest/BarCard", () => {
-	const cardModule = jest.requireActual("../../src/components/guest/BarCard");
+jest.mock("../../src/components/guest/discovery/BarCard", () => {
+	const cardModule = jest.requireActual(
+		"../../src/components/guest/discovery/BarCard",
+	);
 	return {
 		...cardModule,
 		...jest

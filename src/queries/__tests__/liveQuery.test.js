@@ -37,12 +37,10 @@ const renderQuery = (useQueryHook = useLiveQuery, name = "rows") =>
 	);
 
 const emitSnapshot = (ids, { fromCache = false } = {}) => {
-	listeners
-		.at(-1)
-		.onNext({
-			metadata: { fromCache },
-			docs: ids.map((id) => ({ id, data: () => ({}) })),
-		});
+	listeners.at(-1).onNext({
+		metadata: { fromCache },
+		docs: ids.map((id) => ({ id, data: () => ({}) })),
+	});
 	return advanceTime(1);
 };
 

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import Screen from "../../components/common/Screen";
 import ScreenHeader from "../../components/common/ScreenHeader";
-import CardForm from "../../components/guest/CardForm";
+import CardForm from "../../components/guest/myPage/CardForm";
 
 const AddCardScreen = () => {
 	const { t } = useTranslation();

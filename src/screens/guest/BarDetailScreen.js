@@ -4,8 +4,8 @@ import EmptyState from "../../components/common/EmptyState";
 import QueryFallback from "../../components/common/QueryFallback";
 import Screen from "../../components/common/Screen";
 import ScreenHeader from "../../components/common/ScreenHeader";
-import BarDetailContent from "../../components/guest/BarDetailContent";
-import BarDetailSkeleton from "../../components/guest/BarDetailSkeleton";
+import BarDetailContent from "../../components/guest/barDetail/BarDetailContent";
+import BarDetailSkeleton from "../../components/guest/barDetail/BarDetailSkeleton";
 import { useBar } from "../../queries/bars";
 import { classifyError } from "../../utils/errors";
 

@@ -5,8 +5,8 @@ import Screen from "../../components/common/Screen";
 import ScreenHeader from "../../components/common/ScreenHeader";
 import Stack from "../../components/common/Stack";
 import TabStrip from "../../components/common/TabStrip";
-import FaqList from "../../components/guest/FaqList";
-import InquiryList from "../../components/guest/InquiryList";
+import FaqList from "../../components/guest/myPage/FaqList";
+import InquiryList from "../../components/guest/myPage/InquiryList";
 
 const TABS = ["faqs", "inquiries"];
 

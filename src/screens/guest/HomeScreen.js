@@ -2,13 +2,13 @@ import { BarSort, sortBars } from "@hanjari/functions/domain/barList";
 import { useEffect, useMemo, useState } from "react";
 import { StyleSheet } from "react-native";
 import Screen from "../../components/common/Screen";
-import BarList from "../../components/guest/BarList";
-import HomeHeader from "../../components/guest/HomeHeader";
-import HomeListHeader from "../../components/guest/HomeListHeader";
+import BarList from "../../components/guest/discovery/BarList";
+import HomeHeader from "../../components/guest/discovery/HomeHeader";
+import HomeListHeader from "../../components/guest/discovery/HomeListHeader";
 import MapToggleButton, {
 	MAP_TOGGLE_CLEARANCE,
-} from "../../components/guest/MapToggleButton";
-import NoBarsState from "../../components/guest/NoBarsState";
+} from "../../components/guest/discovery/MapToggleButton";
+import NoBarsState from "../../components/guest/discovery/NoBarsState";
 import {
 	useBarFilter,
 	useFilteredBars,

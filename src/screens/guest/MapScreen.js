@@ -1,9 +1,9 @@
 import QueryFallback from "../../components/common/QueryFallback";
 import Screen from "../../components/common/Screen";
-import MapContent from "../../components/guest/MapContent";
-import MapHeader from "../../components/guest/MapHeader";
-import MapSkeleton from "../../components/guest/MapSkeleton";
-import NoBarsState from "../../components/guest/NoBarsState";
+import NoBarsState from "../../components/guest/discovery/NoBarsState";
+import MapContent from "../../components/guest/map/MapContent";
+import MapHeader from "../../components/guest/map/MapHeader";
+import MapSkeleton from "../../components/guest/map/MapSkeleton";
 import {
 	useBarFilter,
 	useFilteredBars,

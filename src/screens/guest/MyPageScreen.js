@@ -6,12 +6,12 @@ import ListRow from "../../components/common/ListRow";
 import Screen from "../../components/common/Screen";
 import ScrollContent from "../../components/common/ScrollContent";
 import TabHeader from "../../components/common/TabHeader";
-import LanguageRow from "../../components/guest/LanguageRow";
-import LegalDocumentRow from "../../components/guest/LegalDocumentRow";
-import NoShowRow from "../../components/guest/NoShowRow";
-import PointsBalanceCard from "../../components/guest/PointsBalanceCard";
-import ProfileCard from "../../components/guest/ProfileCard";
-import SignOutRow from "../../components/guest/SignOutRow";
+import LanguageRow from "../../components/guest/myPage/LanguageRow";
+import LegalDocumentRow from "../../components/guest/myPage/LegalDocumentRow";
+import NoShowRow from "../../components/guest/myPage/NoShowRow";
+import PointsBalanceCard from "../../components/guest/myPage/PointsBalanceCard";
+import ProfileCard from "../../components/guest/myPage/ProfileCard";
+import SignOutRow from "../../components/guest/myPage/SignOutRow";
 import SuspensionNotice from "../../components/guest/SuspensionNotice";
 import { useAccount } from "../../context/AccountContext";
 

@@ -4,7 +4,7 @@ import EmptyState from "../../components/common/EmptyState";
 import QueryList from "../../components/common/QueryList";
 import Screen from "../../components/common/Screen";
 import ScreenHeader from "../../components/common/ScreenHeader";
-import OwnReviewCard from "../../components/guest/OwnReviewCard";
+import OwnReviewCard from "../../components/guest/reviews/OwnReviewCard";
 import { useOwnReviews } from "../../queries/reviews";
 import { formatPoints } from "../../utils/formatters";
 

@@ -3,8 +3,8 @@ import EmptyState from "../../components/common/EmptyState";
 import QueryList from "../../components/common/QueryList";
 import Screen from "../../components/common/Screen";
 import ScreenHeader from "../../components/common/ScreenHeader";
-import PointEntryCard from "../../components/guest/PointEntryCard";
-import PointsBalanceCard from "../../components/guest/PointsBalanceCard";
+import PointEntryCard from "../../components/guest/myPage/PointEntryCard";
+import PointsBalanceCard from "../../components/guest/myPage/PointsBalanceCard";
 import { usePointEntries } from "../../queries/pointEntries";
 
 const PointsScreen = ({ navigation }) => {

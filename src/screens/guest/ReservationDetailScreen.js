@@ -2,8 +2,8 @@ import { useTranslation } from "react-i18next";
 import QueryFallback from "../../components/common/QueryFallback";
 import Screen from "../../components/common/Screen";
 import ScreenHeader from "../../components/common/ScreenHeader";
-import ReservationDetailContent from "../../components/guest/ReservationDetailContent";
-import ReservationDetailSkeleton from "../../components/guest/ReservationDetailSkeleton";
+import ReservationDetailContent from "../../components/guest/reservations/ReservationDetailContent";
+import ReservationDetailSkeleton from "../../components/guest/reservations/ReservationDetailSkeleton";
 import { useReservation } from "../../queries/reservations";
 
 const ReservationDetailScreen = ({ route }) => {

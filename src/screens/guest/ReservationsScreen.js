@@ -6,7 +6,7 @@ import QueryList from "../../components/common/QueryList";
 import Screen from "../../components/common/Screen";
 import TabHeader from "../../components/common/TabHeader";
 import TabStrip from "../../components/common/TabStrip";
-import ReservationCard from "../../components/guest/ReservationCard";
+import ReservationCard from "../../components/guest/reservations/ReservationCard";
 import SuspensionNotice from "../../components/guest/SuspensionNotice";
 import {
 	useActiveReservations,

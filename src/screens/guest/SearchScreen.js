@@ -9,11 +9,11 @@ import IconButton from "../../components/common/IconButton";
 import Row from "../../components/common/Row";
 import Screen from "../../components/common/Screen";
 import Stack from "../../components/common/Stack";
-import SearchChips from "../../components/guest/SearchChips";
-import SearchExamples from "../../components/guest/SearchExamples";
-import SearchInput from "../../components/guest/SearchInput";
-import SearchResults from "../../components/guest/SearchResults";
-import { useSearchCriteria } from "../../components/guest/useSearchCriteria";
+import SearchChips from "../../components/guest/discovery/SearchChips";
+import SearchExamples from "../../components/guest/discovery/SearchExamples";
+import SearchInput from "../../components/guest/discovery/SearchInput";
+import SearchResults from "../../components/guest/discovery/SearchResults";
+import { useSearchCriteria } from "../../components/guest/discovery/useSearchCriteria";
 import { SPACING, useStyles } from "../../utils/styles/theme";
 
 const SearchScreen = ({ navigation }) => {

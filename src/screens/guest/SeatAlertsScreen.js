@@ -6,8 +6,8 @@ import QueryList from "../../components/common/QueryList";
 import Screen from "../../components/common/Screen";
 import ScreenHeader from "../../components/common/ScreenHeader";
 import Stack from "../../components/common/Stack";
-import PushPermissionNotice from "../../components/guest/PushPermissionNotice";
-import SeatAlertCard from "../../components/guest/SeatAlertCard";
+import PushPermissionNotice from "../../components/guest/notifications/PushPermissionNotice";
+import SeatAlertCard from "../../components/guest/notifications/SeatAlertCard";
 import { useSeatAlerts } from "../../queries/seatAlerts";
 
 const SeatAlertsScreen = ({ navigation }) => {

@@ -4,9 +4,9 @@ import IconButton from "../../components/common/IconButton";
 import QueryFallback from "../../components/common/QueryFallback";
 import Screen from "../../components/common/Screen";
 import ScreenHeader from "../../components/common/ScreenHeader";
-import OpenTable from "../../components/guest/OpenTable";
-import TableSkeleton from "../../components/guest/TableSkeleton";
-import WriteReviewFooter from "../../components/guest/WriteReviewFooter";
+import OpenTable from "../../components/guest/table/OpenTable";
+import TableSkeleton from "../../components/guest/table/TableSkeleton";
+import WriteReviewFooter from "../../components/guest/table/WriteReviewFooter";
 import {
 	useCloseTableSession,
 	useIsTableOpen,

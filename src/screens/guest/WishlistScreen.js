@@ -5,8 +5,8 @@ import EmptyState from "../../components/common/EmptyState";
 import Screen from "../../components/common/Screen";
 import Stack from "../../components/common/Stack";
 import TabHeader from "../../components/common/TabHeader";
-import BarList from "../../components/guest/BarList";
-import UnlistedBarCard from "../../components/guest/UnlistedBarCard";
+import BarList from "../../components/guest/discovery/BarList";
+import UnlistedBarCard from "../../components/guest/discovery/UnlistedBarCard";
 import { useCatalog } from "../../queries/catalog";
 import { useWishlistEntries } from "../../queries/wishlist";
 

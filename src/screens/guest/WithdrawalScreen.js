@@ -11,7 +11,7 @@ import QueryFallback from "../../components/common/QueryFallback";
 import Screen from "../../components/common/Screen";
 import ScreenHeader from "../../components/common/ScreenHeader";
 import ScrollContent from "../../components/common/ScrollContent";
-import WithdrawalConsequences from "../../components/guest/WithdrawalConsequences";
+import WithdrawalConsequences from "../../components/guest/myPage/WithdrawalConsequences";
 import { useAccount } from "../../context/AccountContext";
 import { useWithdrawAccount } from "../../queries/account";
 import { useNow } from "../../queries/clock";

@@ -16,7 +16,7 @@ import {
 import { getFridayTime } from "../../../../test/support/time";
 import { ServicesProvider } from "../../../context/ServicesContext";
 import AppText from "../../common/AppText";
-import ReservationDetailContent from "../ReservationDetailContent";
+import ReservationDetailContent from "../reservations/ReservationDetailContent";
 
 // Every part of the screen has text, so the calls of AppText show which parts rendered.
 jest.mock("../../common/AppText", () =>

@@ -1,0 +1,46 @@
+import { MenuCategory } from "@hanjari/functions/domain/enums";
+import { useTranslation } from "react-i18next";
+import { useMenuItems } from "../../../queries/bars";
+import EmptyState from "../../common/EmptyState";
+import ListSkeleton from "../../common/ListSkeleton";
+import QueryFallback from "../../common/QueryFallback";
+import MenuItemRow from "../MenuItemRow";
+import BarSection from "./BarSection";
+
+const BarMenuTab = ({ barId }) => {
+	const { t } = useTranslation();
+	const menuQuery = useMenuItems(barId);
+
+	if (!menuQuery.data)
+		return (
+			<QueryFallback
+				query={menuQuery}
+				skeleton={<ListSkeleton thumbnailSize={52} />}
+			/>
+		);
+	if (menuQuery.data.length === 0) {
+		return (
+			<EmptyState
+				illustration="cocktail"
+				title={t("barDetail.emptyMenuTitle")}
+				message={t("barDetail.emptyMenuMessage")}
+			/>
+		);
+	}
+
+	return Object.values(MenuCategory).map((category) => {
+		const menuItems = menuQuery.data.filter(
+			(menuItem) => menuItem.category === category,
+		);
+		if (menuItems.length === 0) return null;
+		return (
+			<BarSection key={category} title={t(`menuCategories.${category}`)}>
+				{menuItems.map((menuItem) => (
+					<MenuItemRow key={menuItem.id} menuItem={menuItem} />
+				))}
+			</BarSection>
+		);
+	});
+};
+
+export default BarMenuTab;

@@ -1,0 +1,43 @@
+import { BarSort } from "@hanjari/functions/domain/barList";
+import { useTranslation } from "react-i18next";
+import Stack from "../../common/Stack";
+import { useOptionSheet } from "../../common/useOptionSheet";
+import ActiveReservationBanner from "../reservations/ActiveReservationBanner";
+import SuspensionNotice from "../SuspensionNotice";
+import BarFilterPanel from "./BarFilterPanel";
+import BarListHeading from "./BarListHeading";
+
+const HomeListHeader = ({ barCount, sort, onChangeSort }) => {
+	const { t } = useTranslation();
+	const showOptions = useOptionSheet();
+	const sortName = t(`home.sorts.${sort}`);
+
+	const showSortOptions = () =>
+		showOptions({
+			title: t("home.sortTitle"),
+			options: Object.values(BarSort).map((option) => ({
+				label: t(`home.sorts.${option}`),
+				onSelect: () => onChangeSort(option),
+			})),
+		});
+
+	return (
+		<Stack gap="md">
+			<BarFilterPanel />
+			<SuspensionNotice />
+			<ActiveReservationBanner />
+			<BarListHeading
+				title={t("home.listTitle")}
+				count={barCount}
+				action={{
+					label: sortName,
+					accessibilityLabel: t("home.sortLabel", { sortName }),
+					icon: "chevron-down",
+					onPress: showSortOptions,
+				}}
+			/>
+		</Stack>
+	);
+};
+
+export default HomeListHeader;

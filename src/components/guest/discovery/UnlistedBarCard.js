@@ -1,0 +1,22 @@
+import { useTranslation } from "react-i18next";
+import BarPhoto from "../../common/BarPhoto";
+import Card from "../../common/Card";
+import ListRow from "../../common/ListRow";
+import WishlistButton from "../WishlistButton";
+
+/** A saved bar that has left the catalog. Its entry stays, since the bar may return. */
+const UnlistedBarCard = ({ barId }) => {
+	const { t } = useTranslation();
+	return (
+		<Card isList>
+			<ListRow
+				leading={<BarPhoto photoId={null} size={44} />}
+				title={t("wishlist.unlistedTitle")}
+				subtitle={t("wishlist.unlistedMessage")}
+				trailing={<WishlistButton barId={barId} />}
+			/>
+		</Card>
+	);
+};
+
+export default UnlistedBarCard;

@@ -1,0 +1,43 @@
+import { summarizeOrders } from "@hanjari/functions/domain/receipt";
+import { useTranslation } from "react-i18next";
+import { formatDayAndTime, formatKrw } from "../../../utils/formatters";
+import AppText from "../../common/AppText";
+import Card from "../../common/Card";
+import Divider from "../../common/Divider";
+import Illustration from "../../common/Illustration";
+import Row from "../../common/Row";
+import Stack from "../../common/Stack";
+import AmountRow from "./AmountRow";
+import PaymentBreakdown from "./PaymentBreakdown";
+
+const ReceiptSummaryCard = ({ session, orders }) => {
+	const { t } = useTranslation();
+	const summary = summarizeOrders(orders);
+	return (
+		<Card>
+			<Row gap="md">
+				<Illustration name="receipt" size={44} />
+				<Stack isFlexible accessible>
+					<AppText variant="title">{session.barName}</AppText>
+					<AppText variant="caption" color="onSurfaceVariant">
+						{t("receipt.visit", {
+							time: formatDayAndTime(session.openedAt),
+							seatLabel: session.seatLabel,
+						})}
+					</AppText>
+				</Stack>
+			</Row>
+			<Divider />
+			<Stack gap="xs" testID="receipt-totals">
+				<AmountRow
+					label={t("receipt.totalPaid")}
+					amount={formatKrw(summary.totalKrw)}
+					isTotal
+				/>
+				<PaymentBreakdown payment={summary} />
+			</Stack>
+		</Card>
+	);
+};
+
+export default ReceiptSummaryCard;
