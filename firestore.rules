@@ -18,23 +18,26 @@ service cloud.firestore {
 		}
 
 		function isUser(userId) {
-			return isActiveUser() && request.auth.uid == userId;
+			return request.auth.uid == userId && isActiveUser();
 		}
 
-		function hasRole(role) {
-			return isActiveUser()
-				&& request.auth.token.get('role', null) == role
-				&& getUser().role == role;
+		function hasRole(role, barId) {
+			let token = request.auth.token;
+			return token.get('role', null) == role
+				&& token.get('barId', null) == barId
+				&& isActiveInRole(getUser(), role, barId);
+		}
+
+		function isActiveInRole(user, role, barId) {
+			return user.status == 'active' && user.role == role && user.barId == barId;
 		}
 
 		function isOperator() {
-			return hasRole('operator');
+			return hasRole('operator', null);
 		}
 
 		function isBarOwner(barId) {
-			return hasRole('owner')
-				&& request.auth.token.barId == barId
-				&& getUser().barId == barId;
+			return hasRole('owner', barId);
 		}
 
 		function hasExactFields(fieldNames) {
