@@ -1,7 +1,12 @@
 import { onlineManager, useMutation } from "@tanstack/react-query";
 import { isEqual, withTimeout } from "es-toolkit";
 import { randomUUID } from "expo-crypto";
-import { doc, runTransaction, serverTimestamp } from "firebase/firestore";
+import {
+	doc,
+	getDocFromServer,
+	runTransaction,
+	serverTimestamp,
+} from "firebase/firestore";
 import { httpsCallable } from "firebase/functions";
 import { useRef } from "react";
 import { useServices } from "../context/ServicesContext";
@@ -39,14 +44,24 @@ export const runClientTransaction = async (firestore, writeDocuments) => {
 	);
 };
 
-/** Creates the document at `path` unless it exists. Resolves to whether it was created. */
-export const createDocumentOnce = (firestore, path, fields) =>
-	runClientTransaction(firestore, async (transaction) => {
-		const snapshot = await transaction.get(doc(firestore, path));
-		if (snapshot.exists()) return false;
-		transaction.set(snapshot.ref, { ...fields, createdAt: serverTimestamp() });
+/**
+ * Creates the document at `path` unless it exists, and resolves to whether it was
+ * created. The rules deny an update, so only a denied write needs a read.
+ */
+export const createDocumentOnce = async (firestore, path, fields) => {
+	const documentRef = doc(firestore, path);
+	try {
+		await runClientTransaction(firestore, async (transaction) => {
+			transaction.set(documentRef, { ...fields, createdAt: serverTimestamp() });
+		});
 		return true;
-	});
+	} catch (error) {
+		if (error.code !== "permission-denied") throw error;
+		const snapshot = await getDocFromServer(documentRef);
+		if (!snapshot.exists()) throw error;
+		return false;
+	}
+};
 
 /**
  * A mutation whose `sendRequest(variables, requestId)` gets the same id when the
