@@ -7,6 +7,7 @@ export const createFakePushService = ({ functions, token }) => {
 
 	return {
 		register: async () => ({ platform: "android", token }),
+		unregister: async () => {},
 		onTokenChange: () => () => {},
 		onMessage: (handler) => {
 			handlers.add(handler);

@@ -1,5 +1,4 @@
 import { useMutation, useQuery } from "@tanstack/react-query";
-import { withTimeout } from "es-toolkit";
 import { useEffect } from "react";
 import { queryClient } from "../config/queryClient";
 import { useServices } from "../context/ServicesContext";
@@ -7,7 +6,6 @@ import { useIsOnline } from "./connection";
 import { callFunction, useCallable } from "./writes";
 
 const DEVICE_QUERY_KEY = ["pushDevice"];
-const UNREGISTER_TIMEOUT_MS = 5000;
 
 // Screens follow Firestore, not push, so a push failure shows no message.
 const SILENT_OPTIONS = { meta: { handlesOwnErrors: true } };
@@ -60,22 +58,31 @@ export const usePushTokenSync = ({ shouldPrompt }) => {
 	}, [device, isOnline, registerToken]);
 };
 
-/** Returns an async function that never rejects. */
+/** Returns an async function that deletes this phone's token on the server. */
 export const useUnregisterPushToken = () => {
 	const { functions } = useServices();
 	return async () => {
-		const device = queryClient.getQueryData(DEVICE_QUERY_KEY);
-		if (!device) return;
-		try {
-			await withTimeout(
-				() =>
-					callFunction(functions, "unregisterPushToken", {
-						token: device.token,
-					}),
-				UNREGISTER_TIMEOUT_MS,
-			);
-		} catch {
-			// Sign-out must work without the server. The next sign-in reassigns the token.
-		}
+		const token = queryClient.getQueryData(DEVICE_QUERY_KEY)?.token;
+		if (token) await callFunction(functions, "unregisterPushToken", { token });
 	};
+};
+
+/**
+ * Invalidates this phone's token, retrying until the caller unmounts. After an
+ * offline sign-out, the server still sends the account's pushes to it.
+ */
+export const usePushTokenInvalidation = () => {
+	const { pushService } = useServices();
+	useQuery({
+		queryKey: ["pushTokenInvalidation"],
+		queryFn: async () => {
+			await pushService.unregister();
+			return null;
+		},
+		// iOS needs no network for this, so the first attempt does not wait for one.
+		networkMode: "offlineFirst",
+		retry: true,
+		staleTime: Infinity,
+		gcTime: 0,
+	});
 };

@@ -1,66 +1,11 @@
-import { Provider } from "@hanjari/functions/domain/enums";
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { useMutation, useQuery } from "@tanstack/react-query";
-import {
-	GoogleAuthProvider,
-	OAuthProvider,
-	onAuthStateChanged,
-	signInWithCredential,
-	signInWithCustomToken,
-	signOut,
-} from "firebase/auth";
+import { useQuery } from "@tanstack/react-query";
+import { onAuthStateChanged, signOut } from "firebase/auth";
 import { doc } from "firebase/firestore";
 import { useEffect, useState } from "react";
 import { ACCOUNT_STORAGE_PREFIX, queryClient } from "../config/queryClient";
 import { useServices } from "../context/ServicesContext";
 import { useLiveQuery } from "./liveQuery";
-import { useStoredValue, writeStoredValue } from "./storedValue";
-import { assertOnline, callFunction } from "./writes";
-
-// Apple gives the name on the first authorization only, so it is stored at once.
-const PROVIDER_NAME_KEY = `${ACCOUNT_STORAGE_PREFIX}providerDisplayName`;
-
-export const useProviderDisplayName = () => useStoredValue(PROVIDER_NAME_KEY);
-
-const storeDisplayName = async (displayName) => {
-	if (displayName) await writeStoredValue(PROVIDER_NAME_KEY, displayName);
-};
-
-const SIGN_IN_BY_PROVIDER = {
-	[Provider.KAKAO]: async ({ auth, functions }, { accessToken }) => {
-		const { customToken, nickname } = await callFunction(
-			functions,
-			"exchangeKakaoToken",
-			{ accessToken },
-		);
-		await storeDisplayName(nickname);
-		await signInWithCustomToken(auth, customToken);
-	},
-	[Provider.GOOGLE]: ({ auth }, { idToken }) =>
-		signInWithCredential(auth, GoogleAuthProvider.credential(idToken)),
-	[Provider.APPLE]: ({ auth }, { idToken, rawNonce }) =>
-		signInWithCredential(
-			auth,
-			new OAuthProvider("apple.com").credential({ idToken, rawNonce }),
-		),
-};
-
-export const useSignIn = () => {
-	const services = useServices();
-	return useMutation({
-		mutationFn: async (provider) => {
-			assertOnline();
-			const credentials =
-				await services.signInProviders[provider].requestCredentials();
-			const isCancelled = credentials === null;
-			if (isCancelled) return;
-
-			await storeDisplayName(credentials.displayName);
-			await SIGN_IN_BY_PROVIDER[provider](services, credentials);
-		},
-		meta: { handlesOwnErrors: true },
-	});
-};
 
 /** Ends the Firebase session alone; an active account uses useSignOut. */
 export const useEndSession = () => {

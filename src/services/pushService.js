@@ -50,6 +50,14 @@ export const createPushService = () => {
 			if (!(await hasPermission(shouldPrompt))) return null;
 			return toDevice(await Notifications.getDevicePushTokenAsync());
 		},
+		/** Removes the delivered pushes and invalidates the token. On Android, rejects while offline. */
+		unregister: async () => {
+			await Notifications.dismissAllNotificationsAsync();
+			// Otherwise the next account would open the push that launched the app.
+			Notifications.clearLastNotificationResponse();
+			await Notifications.unregisterForNotificationsAsync();
+		},
+
 		/** `handler` gets `{ platform, token }`. It must not call register, which emits this event. */
 		onTokenChange: (handler) => {
 			const subscription = Notifications.addPushTokenListener((pushToken) =>

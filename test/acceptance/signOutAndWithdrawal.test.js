@@ -42,6 +42,25 @@ describe("sign-out", () => {
 		expect(await app.listRecords("pushTokens")).toEqual([]);
 	});
 
+	test("invalidates the push token once the phone is back online", async () => {
+		const { network, pushService } = app.services;
+		let isTokenValid = true;
+		const unregister = jest
+			.spyOn(pushService, "unregister")
+			.mockImplementation(async () => {
+				if (!network.getIsOnline()) throw new Error("SERVICE_NOT_AVAILABLE");
+				isTokenValid = false;
+			});
+		await openMyPage(await app.seedGuest());
+		app.setOnline(false);
+		await signOut();
+		await waitFor(() => expect(unregister).toHaveBeenCalled());
+
+		app.setOnline(true);
+
+		await waitFor(() => expect(isTokenValid).toBe(false));
+	});
+
 	test("ends the session of the account's provider", async () => {
 		const endKakaoSession = jest.spyOn(
 			app.services.signInProviders.kakao,

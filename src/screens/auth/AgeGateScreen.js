@@ -5,8 +5,11 @@ import RegistrationForm from "../../components/auth/RegistrationForm";
 import EmptyState from "../../components/common/EmptyState";
 import IconButton from "../../components/common/IconButton";
 import Screen from "../../components/common/Screen";
-import { useRegisterAccount } from "../../queries/registration";
-import { useEndSession, useProviderDisplayName } from "../../queries/session";
+import { useEndSession } from "../../queries/session";
+import {
+	useProviderDisplayName,
+	useRegisterAccount,
+} from "../../queries/signIn";
 import { SPACING } from "../../utils/styles/theme";
 
 const AgeGateScreen = () => {

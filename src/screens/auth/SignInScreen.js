@@ -11,7 +11,8 @@ import Button from "../../components/common/Button";
 import Notice from "../../components/common/Notice";
 import Screen from "../../components/common/Screen";
 import Stack from "../../components/common/Stack";
-import { useSignIn } from "../../queries/session";
+import { usePushTokenInvalidation } from "../../queries/pushTokens";
+import { useSignIn } from "../../queries/signIn";
 import { getErrorMessage } from "../../utils/errors";
 import { SPACING, useColors } from "../../utils/styles/theme";
 
@@ -35,6 +36,7 @@ const SignInScreen = () => {
 	const { brandBackground } = useColors();
 	const signIn = useSignIn();
 	const isSlow = useIsSlow(signIn);
+	usePushTokenInvalidation();
 	const clearBackground = `${brandBackground}00`;
 
 	return (

@@ -9,12 +9,14 @@ jest.mock("expo-notifications", () => ({
 	addNotificationResponseReceivedListener: jest.fn(),
 	addPushTokenListener: jest.fn(),
 	clearLastNotificationResponse: jest.fn(),
+	dismissAllNotificationsAsync: jest.fn(),
 	getDevicePushTokenAsync: jest.fn(),
 	getLastNotificationResponse: jest.fn(),
 	getPermissionsAsync: jest.fn(),
 	requestPermissionsAsync: jest.fn(),
 	setNotificationChannelAsync: jest.fn(),
 	setNotificationHandler: jest.fn(),
+	unregisterForNotificationsAsync: jest.fn(),
 }));
 
 const DEVICE = { platform: "ios", token: "apns-token" };
@@ -180,4 +182,23 @@ test.each([
 	unsubscribe();
 
 	expect(subscription.remove).toHaveBeenCalled();
+});
+
+describe("unregister, when the token cannot be invalidated", () => {
+	const error = new Error("SERVICE_NOT_AVAILABLE");
+
+	beforeEach(() => {
+		Notifications.unregisterForNotificationsAsync.mockRejectedValue(error);
+	});
+
+	test("rejects, so that the caller retries", async () => {
+		await expect(pushService.unregister()).rejects.toBe(error);
+	});
+
+	test("still removes the delivered pushes and the last tap", async () => {
+		await Promise.allSettled([pushService.unregister()]);
+
+		expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalled();
+		expect(Notifications.clearLastNotificationResponse).toHaveBeenCalled();
+	});
 });

@@ -1,4 +1,0 @@
-import { useCallable } from "./writes";
-
-export const useRegisterAccount = () =>
-	useCallable("registerAccount", { meta: { handlesOwnErrors: true } });
