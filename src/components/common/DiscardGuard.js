@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { Keyboard } from "react-native";
 import ConfirmSheet from "./ConfirmSheet";
 
 /** Asks before the screen is left, by any means, while `hasUnsavedInput` is true. */
@@ -8,9 +9,10 @@ const DiscardGuard = ({ hasUnsavedInput }) => {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
 	const [blockedAction, setBlockedAction] = useState(null);
-	usePreventRemove(hasUnsavedInput, ({ data }) =>
-		setBlockedAction(data.action),
-	);
+	usePreventRemove(hasUnsavedInput, ({ data }) => {
+		Keyboard.dismiss();
+		setBlockedAction(data.action);
+	});
 	if (!blockedAction) return null;
 
 	const discardInput = () => {

@@ -7,7 +7,7 @@ import { MD3DarkTheme, MD3LightTheme, ThemeProvider } from "react-native-paper";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { DARK_COLORS, LIGHT_COLORS } from "../../utils/styles/colors";
 import { FONTS, useIsDarkTheme } from "../../utils/styles/theme";
-import ToastHost from "./ToastHost";
+import { ToastProvider } from "./ToastProvider";
 
 const FONT_FILES = {
 	...Ionicons.font,
@@ -36,11 +36,12 @@ const InterfaceProvider = ({ children }) => {
 					<ThemeProvider
 						theme={isDarkTheme ? DARK_PAPER_THEME : LIGHT_PAPER_THEME}
 					>
-						<ActionSheetProvider>
-							{/* This provider takes exactly one child. */}
-							<>{children}</>
-						</ActionSheetProvider>
-						<ToastHost />
+						<ToastProvider>
+							<ActionSheetProvider>
+								{/* This provider takes exactly one child. */}
+								<>{children}</>
+							</ActionSheetProvider>
+						</ToastProvider>
 					</ThemeProvider>
 				</KeyboardProvider>
 			</SafeAreaProvider>

@@ -1,5 +1,7 @@
+import { NavigationContext } from "@react-navigation/native";
+import { useContext, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { Modal, Pressable, StyleSheet, View } from "react-native";
+import { Keyboard, Modal, Pressable, StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -9,13 +11,37 @@ import IconButton from "./IconButton";
 import Row from "./Row";
 import ScrollContent from "./ScrollContent";
 import Stack from "./Stack";
-import ToastHost from "./ToastHost";
+import { ModalToastHost } from "./ToastProvider";
+
+// A Modal stays above every screen, also one that a tap on a push opens.
+const useCloseOnScreenBlur = (onClose) => {
+	const navigation = useContext(NavigationContext);
+	useEffect(
+		() => navigation?.addListener("blur", onClose),
+		[navigation, onClose],
+	);
+};
+
+// The keyboard shrinks the sheet, which would hide the field at the end of its content.
+const SheetContent = ({ children }) => {
+	const scrollViewRef = useRef(null);
+
+	useEffect(() => {
+		const subscription = Keyboard.addListener("keyboardDidShow", () =>
+			scrollViewRef.current?.scrollToEnd(),
+		);
+		return () => subscription.remove();
+	}, []);
+
+	return <ScrollContent ref={scrollViewRef}>{children}</ScrollContent>;
+};
 
 /** A bottom sheet, shown while mounted. Android Back and the scrim call `onClose`. */
 const Sheet = ({ title, footer, onClose, children }) => {
 	const { t } = useTranslation();
 	const styles = useStyles(createStyles);
 	const { top, bottom } = useSafeAreaInsets();
+	useCloseOnScreenBlur(onClose);
 
 	return (
 		<Modal
@@ -49,7 +75,7 @@ const Sheet = ({ title, footer, onClose, children }) => {
 								onPress={onClose}
 							/>
 						</Row>
-						<ScrollContent>{children}</ScrollContent>
+						<SheetContent>{children}</SheetContent>
 						{footer && (
 							<Stack gap="sm" style={styles.footer}>
 								{footer}
@@ -57,7 +83,7 @@ const Sheet = ({ title, footer, onClose, children }) => {
 						)}
 					</View>
 				</KeyboardAvoidingView>
-				<ToastHost />
+				<ModalToastHost />
 			</GestureHandlerRootView>
 		</Modal>
 	);

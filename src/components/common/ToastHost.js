@@ -1,7 +1,9 @@
+import { useEffect } from "react";
 import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast from "react-native-toast-message";
 import { RADIUS, SPACING, useStyles } from "../../utils/styles/theme";
+import { showActiveToast } from "../../utils/toast";
 import AppText from "./AppText";
 import Icon from "./Icon";
 import Row from "./Row";
@@ -32,12 +34,12 @@ const TOAST_CONFIG = {
 // Below the header, so that a toast never covers Back.
 const HEADER_CLEARANCE = 56;
 
-const ToastHost = () => (
-	<Toast
-		config={TOAST_CONFIG}
-		topOffset={useSafeAreaInsets().top + HEADER_CLEARANCE}
-	/>
-);
+/** Draws toasts, starting with the one that the previous host was showing. */
+const ToastHost = () => {
+	const { top } = useSafeAreaInsets();
+	useEffect(() => showActiveToast(), []);
+	return <Toast config={TOAST_CONFIG} topOffset={top + HEADER_CLEARANCE} />;
+};
 
 const createStyles = (colors) =>
 	StyleSheet.create({

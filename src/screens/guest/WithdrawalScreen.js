@@ -38,7 +38,6 @@ const Withdrawal = ({ activeReservations, pendingOrders }) => {
 	// A refund can leave the balance negative.
 	const points = formatPoints(Math.max(0, user.pointsBalance));
 
-	// An open sheet would receive the success toast, then unmount with it at sign-out.
 	const confirmWithdrawal = () => {
 		setIsConfirming(false);
 		withdrawal.mutate();
