@@ -21,16 +21,16 @@ jest.mock("../../src/components/common/Chip", () =>
 	mockWithProfiler("common/Chip"),
 );
 jest.mock("../../src/components/guest/table/ServiceCallPanel", () =>
-	mockWithProfiler("guest/ServiceCallPanel"),
+	mockWithProfiler("guest/table/ServiceCallPanel"),
 );
 jest.mock("../../src/components/guest/table/RunningTotalCard", () =>
-	mockWithProfiler("guest/RunningTotalCard"),
+	mockWithProfiler("guest/table/RunningTotalCard"),
 );
 jest.mock("../../src/components/guest/table/CheckoutFooter", () =>
-	mockWithProfiler("guest/CheckoutFooter"),
+	mockWithProfiler("guest/table/CheckoutFooter"),
 );
 jest.mock("../../src/components/guest/table/TableMenuRow", () =>
-	mockWithProfiler("guest/TableMenuRow", ({ menuItem }) => menuItem.name),
+	mockWithProfiler("guest/table/TableMenuRow", ({ menuItem }) => menuItem.name),
 );
 
 const app = setUpApp();
