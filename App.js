@@ -1,3 +1,4 @@
+import ErrorBoundary from "./src/components/common/ErrorBoundary";
 import InterfaceProvider from "./src/components/common/InterfaceProvider";
 import { AccountProvider } from "./src/context/AccountContext";
 import { ServicesProvider } from "./src/context/ServicesContext";
@@ -9,7 +10,9 @@ const App = ({ services, children }) => (
 		<QueryProvider>
 			<AccountProvider>
 				<InterfaceProvider>
-					<RootNavigator />
+					<ErrorBoundary>
+						<RootNavigator />
+					</ErrorBoundary>
 					{children}
 				</InterfaceProvider>
 			</AccountProvider>

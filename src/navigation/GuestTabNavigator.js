@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useTranslation } from "react-i18next";
+import { renderScreenLayout } from "../components/common/ErrorBoundary";
 import Icon from "../components/common/Icon";
 import HomeScreen from "../screens/guest/HomeScreen";
 import MyPageScreen from "../screens/guest/MyPageScreen";
@@ -41,7 +42,10 @@ const GuestTabNavigator = () => {
 	const screenOptions = useTabOptions();
 
 	return (
-		<Tab.Navigator screenOptions={screenOptions}>
+		<Tab.Navigator
+			screenOptions={screenOptions}
+			screenLayout={renderScreenLayout}
+		>
 			{TABS.map(({ name, component, icon, labelKey }) => (
 				<Tab.Screen
 					key={name}

@@ -3,6 +3,7 @@ import { sumBy } from "es-toolkit";
 import { useKeepAwake } from "expo-keep-awake";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { renderScreenLayout } from "../components/common/ErrorBoundary";
 import OwnerTabIcon, { TAB_ICON_SIZE } from "../components/owner/OwnerTabIcon";
 import {
 	useNewTaskAlerts,
@@ -74,7 +75,10 @@ const OwnerTabNavigator = () => {
 	};
 
 	return (
-		<Tab.Navigator screenOptions={screenOptions}>
+		<Tab.Navigator
+			screenOptions={screenOptions}
+			screenLayout={renderScreenLayout}
+		>
 			{TABS.map((tab) => (
 				<Tab.Screen
 					key={tab.name}

@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { hide as hideSplashScreen } from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { useMemo } from "react";
+import { renderScreenLayout } from "../components/common/ErrorBoundary";
 import { AccountState, useAccount } from "../context/AccountContext";
 import { BarFilterProvider } from "../context/guest/BarFilterContext";
 import { useClockOffsetMs } from "../queries/clock";
@@ -42,7 +43,10 @@ const ROUTES_BY_ACCOUNT_STATE = {
 
 /** The first of `routes` is the initial one. */
 const RouteStack = ({ routes }) => (
-	<RootStack.Navigator screenOptions={SCREEN_OPTIONS}>
+	<RootStack.Navigator
+		screenOptions={SCREEN_OPTIONS}
+		screenLayout={renderScreenLayout}
+	>
 		{Object.entries(routes).map(([name, component]) => (
 			<RootStack.Screen key={name} name={name} component={component} />
 		))}

@@ -11,7 +11,7 @@ import {
 	Layer,
 	Map as NativeMap,
 } from "@maplibre/maplibre-react-native";
-import { useEffect, useRef, useState } from "react";
+import { useEffect, useMemo, useRef, useState } from "react";
 import { prepareMapFiles } from "./mapFiles";
 
 /**
@@ -48,7 +48,12 @@ export const MapView = ({
 		if (isLoaded) cameraRef.current.easeTo(camera);
 	}, [camera, isLoaded]);
 
-	if (!fileUrls) return null;
+	// MapLibre serializes each new style object.
+	const mapStyle = useMemo(
+		() => fileUrls && createMapStyle({ isDark, language, ...fileUrls }),
+		[isDark, language, fileUrls],
+	);
+	if (!mapStyle) return null;
 
 	const handlePress = (event) => {
 		// A press on the source would otherwise reach the map too.
@@ -59,7 +64,7 @@ export const MapView = ({
 
 	return (
 		<NativeMap
-			mapStyle={createMapStyle({ isDark, language, ...fileUrls })}
+			mapStyle={mapStyle}
 			// A SurfaceView does not follow the stack navigator's transitions.
 			androidView="texture"
 			attribution={false}

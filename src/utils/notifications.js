@@ -1,20 +1,16 @@
 import { NotificationType } from "@hanjari/functions/domain/enums";
 import { CommonActions, StackActions } from "@react-navigation/native";
+import { createTabAction } from "./tabAction";
 
 /** `readAt` is the user's `notificationsReadAt`, which starts as null. */
 export const isNotificationUnread = (notification, readAt) =>
 	readAt === null || notification.createdAt > readAt;
 
-const createTabAction = (rootState, tabsName, screen) => {
-	// A former owner still has owner notifications, but no owner tabs.
-	if (!rootState.routeNames.includes(tabsName))
-		return CommonActions.navigate("Notifications");
-
-	const isCurrentMode = rootState.routes[0].name === tabsName;
-	return isCurrentMode
-		? StackActions.popTo(tabsName, { screen })
-		: CommonActions.reset({ routes: [{ name: tabsName, params: { screen } }] });
-};
+// A former owner still has owner notifications, but no owner tabs.
+const createOwnerTabAction = (rootState, screen) =>
+	rootState.routeNames.includes("OwnerTabs")
+		? createTabAction(rootState, "OwnerTabs", screen)
+		: CommonActions.navigate("Notifications");
 
 /** Returns the navigation action for a tap on a push or on its row in the app. */
 export const createNotificationAction = (rootState, { type, params = {} }) => {
@@ -40,13 +36,13 @@ export const createNotificationAction = (rootState, { type, params = {} }) => {
 			return CommonActions.navigate("ContactUs", { tab: "inquiries" });
 		case NotificationType.RESERVATION_REQUESTED:
 		case NotificationType.CANCELLATION_REQUESTED:
-			return createTabAction(rootState, "OwnerTabs", "OwnerRequests");
+			return createOwnerTabAction(rootState, "OwnerRequests");
 		case NotificationType.RESERVATION_CANCELLED_BY_GUEST:
 		case NotificationType.GUEST_CHECKED_IN:
-			return createTabAction(rootState, "OwnerTabs", "OwnerArrivals");
+			return createOwnerTabAction(rootState, "OwnerArrivals");
 		case NotificationType.ORDER_PAID:
 		case NotificationType.SERVICE_CALLED:
-			return createTabAction(rootState, "OwnerTabs", "OwnerOrders");
+			return createOwnerTabAction(rootState, "OwnerOrders");
 		default:
 			return CommonActions.navigate("Notifications");
 	}

@@ -106,7 +106,7 @@ const SwipeSlider = ({ label, pendingLabel, disabledReason, onComplete }) => {
 				variant="subtitle"
 				color={isDimmed ? "onSurfaceVariant" : "onPrimary"}
 				align="center"
-				numberOfLines={2}
+
 				style={styles.label}
 			>
 				{text}

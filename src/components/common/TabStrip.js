@@ -22,6 +22,7 @@ const TabStrip = ({ options, value, onChange, style }) => {
 							variant={isSelected ? "bodyStrong" : "body"}
 							color={isSelected ? "primary" : "onSurfaceVariant"}
 							numberOfLines={1}
+							adjustsFontSizeToFit
 						>
 							{option.label}
 						</AppText>

@@ -44,6 +44,7 @@ const TextField = ({
 			</AppText>
 			<TextInput
 				aria-label={label}
+				accessibilityHint={error || hint || undefined}
 				value={value}
 				placeholderTextColor={colors.onSurfaceVariant}
 				cursorColor={colors.primary}

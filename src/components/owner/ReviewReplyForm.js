@@ -1,8 +1,6 @@
 import { MAX_REVIEW_LENGTH } from "@hanjari/functions/domain/limits";
 import { reviewReplySchema } from "@hanjari/functions/domain/reviews";
-import { useNavigation } from "@react-navigation/native";
 import { useFormik } from "formik";
-import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { object } from "yup";
 import { useReplyToReview } from "../../queries/publicReviews";
@@ -13,12 +11,12 @@ import DiscardGuard from "../common/DiscardGuard";
 import FormContent from "../common/FormContent";
 import FormField from "../common/FormField";
 import ReviewContent from "../common/ReviewContent";
+import { useExitAfterSave } from "../common/useExitAfterSave";
 
 const formSchema = object({ reply: reviewReplySchema });
 
 const ReviewReplyForm = ({ review }) => {
 	const { t } = useTranslation();
-	const navigation = useNavigation();
 	const { mutate: saveReply, isPending, isSuccess } = useReplyToReview();
 	const form = useFormik({
 		initialValues: { reply: review.reply ?? "" },
@@ -26,10 +24,7 @@ const ReviewReplyForm = ({ review }) => {
 		onSubmit: ({ reply }) => saveReply({ publicReviewId: review.id, reply }),
 	});
 
-	// In an effect, so that DiscardGuard has been released first.
-	useEffect(() => {
-		if (isSuccess) navigation.goBack();
-	}, [isSuccess, navigation]);
+	useExitAfterSave(isSuccess);
 
 	const footer = (
 		<Button

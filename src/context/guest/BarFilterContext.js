@@ -14,6 +14,7 @@ import {
 import { useCatalog } from "../../queries/catalog";
 import { useRecentStations } from "../../queries/recentStations";
 import { useStations } from "../../queries/stations";
+import { LocationStatus } from "../../utils/locationStatus";
 import { useServices } from "../ServicesContext";
 
 const BarFilterContext = createContext(null);
@@ -28,7 +29,12 @@ const usePosition = () => {
 			isPrecise: false,
 			shouldPrompt: true,
 		});
-		setResult(nextResult);
+		// Without its last position, the list would jump to another station.
+		setResult(({ position }) =>
+			nextResult.status === LocationStatus.TIMED_OUT
+				? { ...nextResult, position }
+				: nextResult,
+		);
 		return nextResult;
 	}, [location]);
 

@@ -1,15 +1,15 @@
 import { ErrorCode } from "@hanjari/functions/domain/errors";
 import { useTranslation } from "react-i18next";
-import EmptyState from "../../components/common/EmptyState";
 import QueryFallback from "../../components/common/QueryFallback";
 import Screen from "../../components/common/Screen";
 import ScreenHeader from "../../components/common/ScreenHeader";
 import BarDetailContent from "../../components/guest/barDetail/BarDetailContent";
 import BarDetailSkeleton from "../../components/guest/barDetail/BarDetailSkeleton";
+import FindBarEmptyState from "../../components/guest/FindBarEmptyState";
 import { useBar } from "../../queries/bars";
 import { classifyError } from "../../utils/errors";
 
-const BarDetailScreen = ({ navigation, route }) => {
+const BarDetailScreen = ({ route }) => {
 	const { t } = useTranslation();
 	const { barId, startAtMs, partySize } = route.params;
 	const barQuery = useBar(barId);
@@ -21,12 +21,10 @@ const BarDetailScreen = ({ navigation, route }) => {
 	if (isUnpublished) {
 		return (
 			<Screen background="surface" header={<ScreenHeader />}>
-				<EmptyState
+				<FindBarEmptyState
 					illustration="moon"
 					title={t("barDetail.unpublishedTitle")}
 					message={t("barDetail.unpublishedMessage")}
-					actionLabel={t("reservations.findBar")}
-					onAction={() => navigation.popTo("GuestTabs", { screen: "Home" })}
 				/>
 			</Screen>
 		);

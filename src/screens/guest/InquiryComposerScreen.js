@@ -3,8 +3,8 @@ import {
 	MAX_INQUIRY_BODY_LENGTH,
 	MAX_INQUIRY_SUBJECT_LENGTH,
 } from "@hanjari/functions/domain/limits";
+import { StackActions } from "@react-navigation/native";
 import { useFormik } from "formik";
-import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import Button from "../../components/common/Button";
 import DiscardGuard from "../../components/common/DiscardGuard";
@@ -12,10 +12,15 @@ import FormContent from "../../components/common/FormContent";
 import FormField from "../../components/common/FormField";
 import Screen from "../../components/common/Screen";
 import ScreenHeader from "../../components/common/ScreenHeader";
+import { useExitAfterSave } from "../../components/common/useExitAfterSave";
 import { useSendInquiry } from "../../queries/support";
 import { getFormErrors } from "../../utils/formValidation";
 
-const InquiryComposerScreen = ({ navigation }) => {
+const INQUIRY_LIST_ACTION = StackActions.popTo("ContactUs", {
+	tab: "inquiries",
+});
+
+const InquiryComposerScreen = () => {
 	const { t } = useTranslation();
 	const { mutate: sendInquiry, isPending, isSuccess } = useSendInquiry();
 	const form = useFormik({
@@ -24,10 +29,7 @@ const InquiryComposerScreen = ({ navigation }) => {
 		onSubmit: (values) => sendInquiry(values),
 	});
 
-	// A mutation callback would run before the render that lifts the DiscardGuard.
-	useEffect(() => {
-		if (isSuccess) navigation.popTo("ContactUs", { tab: "inquiries" });
-	}, [isSuccess, navigation]);
+	useExitAfterSave(isSuccess, INQUIRY_LIST_ACTION);
 
 	const footer = (
 		<Button

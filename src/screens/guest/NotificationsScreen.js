@@ -1,11 +1,11 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import EmptyState from "../../components/common/EmptyState";
 import ListSkeleton from "../../components/common/ListSkeleton";
 import QueryList from "../../components/common/QueryList";
 import Screen from "../../components/common/Screen";
 import ScreenHeader from "../../components/common/ScreenHeader";
+import FindBarEmptyState from "../../components/guest/FindBarEmptyState";
 import NotificationCard from "../../components/guest/notifications/NotificationCard";
 import PushPermissionNotice from "../../components/guest/notifications/PushPermissionNotice";
 import { useAccount } from "../../context/AccountContext";
@@ -31,7 +31,7 @@ const useMarkReadWhileVisible = (latestNotification, readAt) => {
 	}, [unreadId, isFocused, isOnline, markRead]);
 };
 
-const NotificationsScreen = ({ navigation }) => {
+const NotificationsScreen = () => {
 	const { t } = useTranslation();
 	const { notificationsReadAt } = useAccount().user;
 	const now = useNow();
@@ -54,12 +54,10 @@ const NotificationsScreen = ({ navigation }) => {
 					/>
 				)}
 				emptyState={
-					<EmptyState
+					<FindBarEmptyState
 						illustration="inbox"
 						title={t("notifications.emptyTitle")}
 						message={t("notifications.emptyMessage")}
-						actionLabel={t("reservations.findBar")}
-						onAction={() => navigation.popTo("GuestTabs", { screen: "Home" })}
 					/>
 				}
 			/>

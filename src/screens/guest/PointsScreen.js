@@ -1,13 +1,13 @@
 import { useTranslation } from "react-i18next";
-import EmptyState from "../../components/common/EmptyState";
 import QueryList from "../../components/common/QueryList";
 import Screen from "../../components/common/Screen";
 import ScreenHeader from "../../components/common/ScreenHeader";
+import FindBarEmptyState from "../../components/guest/FindBarEmptyState";
 import PointEntryCard from "../../components/guest/myPage/PointEntryCard";
 import PointsBalanceCard from "../../components/guest/myPage/PointsBalanceCard";
 import { usePointEntries } from "../../queries/pointEntries";
 
-const PointsScreen = ({ navigation }) => {
+const PointsScreen = () => {
 	const { t } = useTranslation();
 	const entriesQuery = usePointEntries();
 
@@ -19,12 +19,10 @@ const PointsScreen = ({ navigation }) => {
 				renderItem={({ item }) => <PointEntryCard entry={item} />}
 				ListHeaderComponent={<PointsBalanceCard />}
 				emptyState={
-					<EmptyState
+					<FindBarEmptyState
 						illustration="receipt"
 						title={t("points.emptyTitle")}
 						message={t("points.emptyMessage")}
-						actionLabel={t("points.findBar")}
-						onAction={() => navigation.popTo("GuestTabs", { screen: "Home" })}
 					/>
 				}
 			/>

@@ -1,16 +1,16 @@
 import { useTranslation } from "react-i18next";
 import AppText from "../../components/common/AppText";
-import EmptyState from "../../components/common/EmptyState";
 import ListSkeleton from "../../components/common/ListSkeleton";
 import QueryList from "../../components/common/QueryList";
 import Screen from "../../components/common/Screen";
 import ScreenHeader from "../../components/common/ScreenHeader";
 import Stack from "../../components/common/Stack";
+import FindBarEmptyState from "../../components/guest/FindBarEmptyState";
 import PushPermissionNotice from "../../components/guest/notifications/PushPermissionNotice";
 import SeatAlertCard from "../../components/guest/notifications/SeatAlertCard";
 import { useSeatAlerts } from "../../queries/seatAlerts";
 
-const SeatAlertsScreen = ({ navigation }) => {
+const SeatAlertsScreen = () => {
 	const { t } = useTranslation();
 	const seatAlertsQuery = useSeatAlerts();
 
@@ -33,12 +33,10 @@ const SeatAlertsScreen = ({ navigation }) => {
 				}
 				renderItem={({ item }) => <SeatAlertCard seatAlert={item} />}
 				emptyState={
-					<EmptyState
+					<FindBarEmptyState
 						illustration="bell"
 						title={t("seatAlerts.emptyTitle")}
 						message={t("seatAlerts.emptyMessage")}
-						actionLabel={t("reservations.findBar")}
-						onAction={() => navigation.popTo("GuestTabs", { screen: "Home" })}
 					/>
 				}
 			/>

@@ -27,7 +27,7 @@ const formatPriceBand = (t, priceKrw) => {
 	const bandIndex = Math.floor(priceKrw / PRICE_BAND_KRW);
 	return bandIndex === 0
 		? t("barCard.lowestPriceBand")
-		: t("barCard.priceBand", { bandIndex });
+		: t("barCard.priceBand", { bandIndex, nextBandIndex: bandIndex + 1 });
 };
 
 const formatStationDistance = (station, bar) =>

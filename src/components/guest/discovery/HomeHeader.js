@@ -1,3 +1,4 @@
+import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useBarFilter } from "../../../context/guest/BarFilterContext";
 import { formatStationName } from "../../../utils/formatters";
@@ -10,6 +11,8 @@ import StationChip from "./StationChip";
 const MAX_HEADLINE_LENGTH = 17;
 
 const HomeHeader = () => {
+	// formatStationName depends on the language.
+	useTranslation();
 	const { station } = useBarFilter();
 
 	return (

@@ -1,8 +1,6 @@
 import { listInvalidCardFields } from "@hanjari/functions/domain/cards";
-import { useNavigation } from "@react-navigation/native";
 import { omit } from "es-toolkit";
 import { useFormik } from "formik";
-import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useCreditCardForm } from "react-native-credit-card-input";
@@ -16,21 +14,18 @@ import FormContent from "../../common/FormContent";
 import FormField from "../../common/FormField";
 import Row from "../../common/Row";
 import Stack from "../../common/Stack";
+import { useExitAfterSave } from "../../common/useExitAfterSave";
 import IconCaption from "../IconCaption";
 
 /** Registers a card, then returns to the previous screen. */
 const CardForm = ({ header }) => {
 	const { t } = useTranslation();
 	const now = useNow();
-	const navigation = useNavigation();
 	const registration = useRegisterCard({
 		onSuccess: () => showSuccessToast(t("cards.added")),
 	});
 
-	// A mutation callback would run before the render that lifts the DiscardGuard.
-	useEffect(() => {
-		if (registration.isSuccess) navigation.goBack();
-	}, [registration.isSuccess, navigation]);
+	useExitAfterSave(registration.isSuccess);
 
 	const form = useFormik({
 		initialValues: { number: "", expiry: "", cvc: "" },

@@ -30,7 +30,16 @@ const ILLUSTRATION_BY_TYPE = {
 const NotificationCard = ({ notification, isUnread, now }) => {
 	const { t, i18n } = useTranslation();
 	const navigation = useNavigation();
-	const { title, body } = getNotificationText(notification, i18n.language);
+	// The server can be newer than the app.
+	const isKnownType = Object.values(NotificationType).includes(
+		notification.type,
+	);
+	const { title, body } = isKnownType
+		? getNotificationText(notification, i18n.language)
+		: {
+				title: t("notifications.unknownTitle"),
+				body: t("notifications.unknownMessage"),
+			};
 	const elapsedTime = formatElapsedTime(notification.createdAt, now);
 
 	return (
