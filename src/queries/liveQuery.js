@@ -68,7 +68,7 @@ const openListener = (queryKey, source, signal) =>
  * reference, whose data is a record or null, or a query, whose data is an array
  * of records. With `isPersisted`, the data is kept for offline use.
  */
-export const createLiveQueryOptions = (
+const createLiveQueryOptions = (
 	firestore,
 	{ queryKey, getSource, isPersisted = false, ...options },
 ) => ({
@@ -125,7 +125,7 @@ export const usePagedLiveQuery = ({
 		...queryKey,
 		{ rowLimit: pageRowLimit },
 	];
-	const { data, error, isPaused, isFetching, refetch } = useLiveQuery({
+	const { data, error, isFetching, refetch } = useLiveQuery({
 		queryKey: getPageKey(rowLimit),
 		getSource: (firestore) => query(getSource(firestore), limit(rowLimit)),
 		isPersisted: isPersisted && isFirstPage,
@@ -142,9 +142,7 @@ export const usePagedLiveQuery = ({
 	return {
 		data,
 		error,
-		isPaused,
 		refetch,
-		hasNextPage,
 		fetchNextPage,
 		isFetchingNextPage: isFetching && !isFirstPage,
 	};

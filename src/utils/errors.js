@@ -7,7 +7,7 @@ import { TimeoutError } from "es-toolkit";
 import i18n from "../config/i18n";
 
 /** Failures that arise on the phone; the server's are in ErrorCode. */
-export const ClientErrorCode = {
+const ClientErrorCode = {
 	OFFLINE: "OFFLINE",
 	UNREACHABLE: "UNREACHABLE",
 	UNKNOWN: "UNKNOWN",
