@@ -16,9 +16,6 @@ const READ_FAILURE_DELAY_MS = 20_000;
 /** Opens the dev back office in `browser` and returns what a scene works with. */
 export const openBackOffice = async (browser, backend) => {
 	const page = await openBackOfficePage(browser, { reducedMotion: "reduce" });
-	page.on("pageerror", (error) =>
-		console.error(`Page error: ${error.message}`),
-	);
 	page.on("dialog", (dialog) => dialog.accept());
 	// Hot reloading would restart the page in the middle of a scene.
 	await page.routeWebSocket(/./, () => {});

@@ -1,4 +1,4 @@
-// Usage: npm run screenshots [-- <pattern of scene file or function names>]
+// Usage: npm run screenshots [-- <pattern of scene directory, file or function names>]
 import { connectBackend } from "../../test/support/backend.js";
 import { launchChromium } from "../../test/support/chromium.js";
 import { startAdmin } from "../runner/admin.js";

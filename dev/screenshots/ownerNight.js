@@ -7,31 +7,9 @@ import {
 	getFridayTime,
 	getSaturdayTime,
 } from "../../test/support/time.js";
-import { buildDailyHours } from "../seed/builders.js";
+import { SAMPLE_BAR_FIELDS, seedSampleMenu } from "./sampleBar.js";
 
 const LONG_GUEST_NAME = "Alexandria Montgomery-Whitmore";
-const MENU = [
-	{ name: "유자 하이볼", priceKrw: 9000 },
-	{ name: "오늘의 사케 한 잔", priceKrw: 12_000, illustration: "sake" },
-	{
-		name: "모둠꼬치 4종",
-		priceKrw: 16_000,
-		category: "food",
-		illustration: "skewer",
-	},
-	{
-		name: "제주산 고등어를 하룻밤 숙성한 봉초밥과 제철 절임 채소",
-		priceKrw: 18_000,
-		category: "food",
-		illustration: "sushi",
-	},
-	{
-		name: "호지차",
-		priceKrw: 5000,
-		category: "nonAlcoholic",
-		illustration: "tea",
-	},
-];
 // By weekday, from Sunday, when the bar is closed.
 const DEMAND_FACTORS = [0, 2, 3, 3, 4, 7, 6];
 
@@ -79,7 +57,7 @@ const seedSale = async (
 const seedTables = async (
 	phone,
 	{ seedTableOf, seedServiceCall },
-	[highball, sake, skewers, sushi],
+	[highball, sake, skewers, sushi, soda],
 ) => {
 	const table = await seedTableOf("김하늘", "3", {
 		startAt: getFridayTime("20:30"),
@@ -112,7 +90,7 @@ const seedTables = async (
 		orderNumber: 2,
 		createdAt: getFridayTime("20:58"),
 	});
-	await seedSale(phone, closedTable, [sushi], {
+	await seedSale(phone, closedTable, [soda], {
 		createdAt: getFridayTime("20:59"),
 	});
 	await seedServiceCall(table, "water", "21:01");
@@ -147,39 +125,10 @@ export const seedSalesHistory = async ({ seedDailySales, menuItems }) => {
 
 /** Writes a bar at 21:01 on a busy Friday, and sets the clock to that time. */
 export const seedBusyNight = async (phone) => {
-	const seeds = await seedOwnedBar(phone, {
-		openingHours: buildDailyHours("18:00", "02:00").slice(1),
-		closedDates: ["2027-01-20", "2027-01-21"],
-		ratingSum: 14,
-		reviewCount: 3,
-	});
-	const menuItems = await Promise.all(
-		MENU.map((fields, order) =>
-			phone.seedMenuItem(seeds.bar, { ...fields, order }),
-		),
-	);
+	const seeds = await seedOwnedBar(phone, SAMPLE_BAR_FIELDS);
+	const menuItems = await seedSampleMenu(phone, seeds.bar);
 	await seedReservations(seeds);
 	const tables = await seedTables(phone, seeds, menuItems);
-	await phone.updateRecord(`menuItems/${menuItems[3].id}`, {
-		available: false,
-	});
 	await phone.setNow(getFridayTime("21:01"));
 	return { ...seeds, ...tables, menuItems };
-};
-
-/** Saves the loading and error states of the open screen, and then loads it again. */
-export const captureFallbacks = async (
-	{ callApp, captureScreen, waitUntilLoaded },
-	name,
-	queryKey = ["ownBar"],
-) => {
-	await callApp("stallQueries");
-	await callApp("reloadQueries", queryKey);
-	await captureScreen(`owner/${name}-loading`);
-	await callApp("failStalledQueries");
-	await captureScreen(`owner/${name}-error`);
-	await callApp("setOnline", false);
-	await waitUntilLoaded();
-	await callApp("setOnline", true);
-	await waitUntilLoaded();
 };

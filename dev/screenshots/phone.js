@@ -1,5 +1,4 @@
-import { setTimeout as delay } from "node:timers/promises";
-import { getPorts, LOOPBACK_HOST } from "../addresses.js";
+import { openPhonePage } from "./phonePage.js";
 
 // Scenes are written against the first variant's labels.
 const VARIANTS = [
@@ -8,72 +7,41 @@ const VARIANTS = [
 		language: "en",
 		colorScheme: "dark",
 		viewport: { width: 320, height: 568 },
+		insets: { top: 20, bottom: 0 },
 	},
 	{
 		name: "ko-light",
 		language: "ko",
 		colorScheme: "light",
 		viewport: { width: 390, height: 844 },
+		insets: { top: 47, bottom: 34 },
 	},
 ];
 const AUTH_ROUTE_NAMES = ["SignIn", "AccountLoading"];
-const BUNDLE_TIMEOUT_MS = 300_000;
-const ANIMATION_MS = 450;
+
+/** What a user does on `page`. Covered screens stay in the DOM, so each takes the last match. */
+const createUserActions = (page) => ({
+	pressButton: (name) => page.getByRole("button", { name }).last().click(),
+	selectTab: (name) => page.getByRole("tab", { name }).last().click(),
+	typeText: (name, text) => page.getByLabel(name).last().fill(text),
+	waitForText: (text) => page.getByText(text).last().waitFor(),
+	scrollToText: (text) => page.getByText(text).last().scrollIntoViewIfNeeded(),
+});
 
 /** Opens the dev app in `browser` and returns what a phone scene works with. */
 export const openPhone = async (browser, backend) => {
-	const page = await browser.newPage({ deviceScaleFactor: 2, locale: "en-US" });
-	page.on("pageerror", (error) =>
-		console.error(`Page error: ${error.message}`),
-	);
-	// Fast Refresh would reload the app in the middle of a scene.
-	await page.routeWebSocket(/./, () => {});
-	await page.goto(`http://${LOOPBACK_HOST}:${getPorts().app}/?automated`, {
-		timeout: BUNDLE_TIMEOUT_MS,
-	});
-	await page.waitForFunction(() =>
-		globalThis.hanjariAutomation?.getRouteName(),
-	);
-	// A phone draws no focus ring, and iOS keeps Hangul words whole.
-	await page.addStyleTag({
-		content: "* { outline: none !important; word-break: keep-all }",
-	});
-
-	/** Calls a method of dev/app/automation.js in the page. */
-	const callApp = (method, ...args) =>
-		page.evaluate(
-			([name, values]) => globalThis.hanjariAutomation[name](...values),
-			[method, args],
-		);
-
-	const waitUntilLoaded = async () => {
-		await delay(ANIMATION_MS);
-		await page.waitForFunction(
-			() => globalThis.hanjariAutomation.countFetchingQueries() === 0,
-		);
-	};
-
-	const applyVariant = async ({ language, colorScheme, viewport }) => {
-		await page.emulateMedia({ colorScheme });
-		// react-native-web misses a theme change that coincides with another render.
-		await page.evaluate(
-			() =>
-				new Promise((resolve) =>
-					requestAnimationFrame(() => setTimeout(resolve)),
-				),
-		);
-		await page.setViewportSize(viewport);
-		await callApp("setLanguage", language);
-	};
+	const { page, callApp, applyVariant, waitUntilStable } =
+		await openPhonePage(browser);
 
 	const setNow = async (instant) => {
 		await backend.setServerNow(instant);
 		await callApp("returnToForeground");
+		await waitUntilStable();
 	};
 
 	const openRoute = async (routeName, params) => {
 		await callApp("navigateTo", routeName, params);
-		await waitUntilLoaded();
+		await waitUntilStable();
 	};
 
 	const signInAs = async (user, routeName, params) => {
@@ -85,7 +53,7 @@ export const openPhone = async (browser, backend) => {
 				),
 			AUTH_ROUTE_NAMES,
 		);
-		await waitUntilLoaded();
+		await waitUntilStable();
 		if (routeName) await openRoute(routeName, params);
 	};
 
@@ -96,19 +64,18 @@ export const openPhone = async (browser, backend) => {
 		await applyVariant(VARIANTS[0]);
 	};
 
-	/** Saves the current state in each variant, as `<name>.<variant>.png`. */
-	const captureScreen = async (name) => {
+	/**
+	 * Saves the current state in each variant, as `<name>.<variant>.png`.
+	 * `restoreState` redoes whatever a change of variant undoes.
+	 */
+	const captureScreen = async (name, { isLoading, restoreState } = {}) => {
 		for (const variant of VARIANTS) {
 			await applyVariant(variant);
-			await page.waitForFunction(() =>
-				[...document.images].every(
-					(image) => image.complete || image.loading === "lazy",
-				),
-			);
-			await delay(ANIMATION_MS);
-			await page
-				.locator('[data-testid="map-view"][aria-busy="true"]')
-				.waitFor({ state: "detached" });
+			if (restoreState) {
+				await waitUntilStable();
+				await restoreState();
+			}
+			await waitUntilStable({ isLoading });
 			await page.screenshot({
 				path: `screenshots/${name}.${variant.name}.png`,
 			});
@@ -116,25 +83,59 @@ export const openPhone = async (browser, backend) => {
 		await applyVariant(VARIANTS[0]);
 	};
 
-	/** Opens a route whose queries have not run yet, and saves its loading and error states. */
-	const captureLoadingAndError = async (name, routeName, params) => {
+	// Formik keeps its messages in the previous language until it validates again.
+	const captureInvalidForm = (name) =>
+		captureScreen(name, {
+			restoreState: () =>
+				page.getByRole("textbox").last().dispatchEvent("focusout"),
+		});
+
+	const captureOffline = async (name) => {
+		await callApp("setOnline", false);
+		await captureScreen(name);
+		await callApp("setOnline", true);
+		await waitUntilStable();
+	};
+
+	/**
+	 * Runs `startLoading` while Firestore does not answer, saves the loading and
+	 * error states, and then lets the screen load.
+	 */
+	const captureLoadingAndError = async (name, startLoading) => {
 		await callApp("stallQueries");
-		await callApp("navigateTo", routeName, params);
-		await captureScreen(`${name}-loading`);
+		await startLoading();
+		await captureScreen(`${name}-loading`, { isLoading: true });
 		await callApp("failStalledQueries");
-		await captureScreen(`${name}-error`);
+		await captureScreen(`${name}-error`, { isLoading: true });
+
+		// A reconnection restarts Firestore and the failed queries.
+		await callApp("setOnline", false);
+		await waitUntilStable({ isLoading: true });
+		await callApp("setOnline", true);
+		await waitUntilStable();
 	};
 
 	return {
 		...backend,
+		...createUserActions(page),
 		page,
 		callApp,
-		waitUntilLoaded,
+		waitUntilStable,
 		setNow,
 		openRoute,
 		signInAs,
 		resetScene,
 		captureScreen,
+		captureInvalidForm,
+		captureOffline,
 		captureLoadingAndError,
+		/** For a route whose queries have not run yet. */
+		captureFirstLoad: (name, routeName, params) =>
+			captureLoadingAndError(name, () =>
+				callApp("navigateTo", routeName, params),
+			),
+		/** For the open screen, which reads the queries under `queryKey`. */
+		captureReload: (name, queryKey) =>
+			captureLoadingAndError(name, () => callApp("reloadQueries", queryKey)),
 	};
 };

@@ -18,14 +18,14 @@ export const captureBarImport = async (office) => {
 	await office.chooseOption("CP949 (Korean Excel)");
 	await office.captureScreen("import-preview");
 
-	const heldRoutePromise = new Promise((resolve) =>
+	const routePromise = new Promise((resolve) =>
 		office.page.route("**/importBars", resolve),
 	);
 	await office.pressButton("Import 2 bars");
-	const heldRoute = await heldRoutePromise;
+	const pendingRoute = await routePromise;
 	await office.captureScreen("import-progress", { isLoading: true });
 
-	await heldRoute.abort();
+	await pendingRoute.abort();
 	await office.page.unrouteAll();
 	await office.captureScreen("import-interrupted");
 

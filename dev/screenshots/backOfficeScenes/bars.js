@@ -1,5 +1,6 @@
 import { seedDailySales } from "../../../test/support/backOfficeData.js";
 import { getFridayTime } from "../../../test/support/time.js";
+import { seedSampleMenu } from "../sampleBar.js";
 
 export const captureBarTable = async (office) => {
 	await office.seedBar({ photoCount: 1 });
@@ -76,22 +77,7 @@ export const captureBarDetails = async (office) => {
 
 export const captureBarTabs = async (office) => {
 	const bar = await office.seedBar({ photoCount: 4 });
-	await office.seedMenuItem(bar);
-	await office.seedMenuItem(bar, {
-		name: "모둠꼬치 4종",
-		priceKrw: 16_000,
-		category: "food",
-		illustration: "skewer",
-		order: 1,
-	});
-	await office.seedMenuItem(bar, {
-		name: "고등어 봉초밥",
-		priceKrw: 18_000,
-		category: "food",
-		illustration: "sushi",
-		available: false,
-		order: 2,
-	});
+	await seedSampleMenu(office, bar);
 	await office.seedOwner(bar, { displayName: "박도윤" });
 	await seedDailySales(office, bar, "2027-01-08");
 	await seedDailySales(office, bar, "2027-01-09", {

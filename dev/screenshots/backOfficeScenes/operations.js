@@ -91,6 +91,7 @@ export const captureInquiries = async (office) => {
 
 	await office.pressButton("Send answer");
 	await office.waitForText("Answer sent");
+	await office.page.getByText("Answer sent").waitFor({ state: "detached" });
 	await office.chooseOption("Answered");
 	await office.pressButton("View answer");
 	await office.captureScreen("inquiry-answered");

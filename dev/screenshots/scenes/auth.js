@@ -1,37 +1,45 @@
-import { pressButton } from "../interactions.js";
+export const captureSignIn = async (phone) => {
+	await phone.captureScreen("auth/sign-in");
 
-export const captureSignIn = async ({ page, callApp, captureScreen }) => {
-	await captureScreen("auth/sign-in");
+	await phone.callApp("setOnline", false);
+	await phone.pressButton("Continue with Google");
+	await phone.captureScreen("auth/sign-in-offline");
 
-	await callApp("setOnline", false);
-	await pressButton(page, "Continue with Google");
-	await captureScreen("auth/sign-in-offline");
-
-	await callApp("setOnline", true);
-	await callApp("setNextAccount", null);
-	await pressButton(page, "Continue with Kakao");
-	await page.getByRole("button", { name: "Retry" }).waitFor();
-	await captureScreen("auth/sign-in-slow");
+	await phone.callApp("setOnline", true);
+	await phone.callApp("setNextAccount", null);
+	await phone.pressButton("Continue with Kakao");
+	await phone.page.getByRole("button", { name: "Retry" }).waitFor();
+	await phone.captureScreen("auth/sign-in-slow");
 };
 
-export const captureAgeGate = async ({ page, callApp, captureScreen }) => {
-	await callApp("setNextAccount", {
+export const captureAgeGate = async (phone) => {
+	await phone.callApp("setNextAccount", {
 		providerSubject: "new-user",
 		displayName: "김하늘",
 	});
-	await pressButton(page, "Continue with Kakao");
-	await page.getByLabel("Birth date").waitFor();
-	await captureScreen("auth/age-gate");
+	await phone.pressButton("Continue with Kakao");
+	await phone.page.getByLabel("Birth date").waitFor();
+	await phone.captureScreen("auth/age-gate");
 
-	await pressButton(page, "Read the Terms of Service");
-	await captureScreen("auth/terms");
-	await pressButton(page, "Close");
+	await phone.pressButton("Read the Terms of Service");
+	await phone.captureScreen("auth/terms");
+	await phone.pressButton("Close");
 
-	await page.getByRole("checkbox", { name: "Agree to all" }).click();
-	await page.getByLabel("Birth date").fill("20100101");
-	await captureScreen("auth/age-gate-filled");
+	await phone.page.getByRole("checkbox", { name: "Agree to all" }).click();
+	await phone.typeText("Birth date", "19951340");
+	await phone.captureInvalidForm("auth/age-gate-invalid");
 
-	await pressButton(page, "Get started");
-	await page.getByText("only for people aged 19").waitFor();
-	await captureScreen("auth/age-gate-blocked");
+	await phone.typeText("Birth date", "20100101");
+	await phone.captureScreen("auth/age-gate-filled");
+
+	await phone.pressButton("Get started");
+	await phone.waitForText("only for people aged 19");
+	await phone.captureScreen("auth/age-gate-blocked");
+};
+
+export const captureAccountLoading = async (phone) => {
+	const token = await phone.createSignInToken(await phone.seedGuest());
+	await phone.captureLoadingAndError("auth/account", () =>
+		phone.callApp("signIn", token),
+	);
 };

@@ -5,7 +5,7 @@ import {
 } from "../../../test/support/discoverySeeds.js";
 import { FRIDAY, getFridayTime } from "../../../test/support/time.js";
 import { buildDailyHours } from "../../seed/builders.js";
-import { pressButton } from "../interactions.js";
+import { LONG_BAR_NAME } from "../sampleBar.js";
 
 const BAR_SPECS = [
 	{ name: "달빛한잔", ratingSum: 48 },
@@ -22,7 +22,7 @@ const BAR_SPECS = [
 		openingHours: buildDailyHours("21:00", "04:00"),
 	},
 	{
-		name: "을지로 골목 끝 파란 대문 집 이층 심야 사케 연구소",
+		name: LONG_BAR_NAME,
 		priceBand: 120_000,
 		isAcceptingRequests: false,
 	},
@@ -49,82 +49,69 @@ const openHome = async (phone) => {
 	return { guest, bars };
 };
 
-const scrollBarList = (page, scrollTop) =>
-	page
+const scrollBarList = (phone, scrollTop) =>
+	phone.page
 		.getByTestId("bar-list")
 		.last()
 		.evaluate((list, offset) => {
 			list.scrollTop = offset;
 		}, scrollTop);
 
-const captureCatalogStates = async ({ callApp, captureScreen }, name) => {
-	await callApp("stallQueries");
-	await callApp("reloadQueries", ["catalog"]);
-	await captureScreen(`discovery/${name}-loading`);
-	await callApp("failStalledQueries");
-	await captureScreen(`discovery/${name}-error`);
-};
-
 export const captureHome = async (phone) => {
-	const { page, callApp, captureScreen } = phone;
 	const { guest, bars } = await openHome(phone);
 	await seedWishlistEntry(phone, guest, bars[1].id);
-	await captureScreen("discovery/home");
+	await phone.page.getByLabel("Remove from wishlist").waitFor();
+	await phone.captureScreen("discovery/home");
 
-	await scrollBarList(page, 5000);
-	await captureScreen("discovery/home-end");
-	await scrollBarList(page, 0);
+	await scrollBarList(phone, 5000);
+	await phone.captureScreen("discovery/home-end");
+	await scrollBarList(phone, 0);
 
 	await phone.seedReservation(guest, bars[0], { status: "confirmed" });
-	await phone.waitUntilLoaded();
-	await captureScreen("discovery/home-reservation");
+	await phone.waitForText("See you in");
+	await phone.captureScreen("discovery/home-reservation");
 
-	await callApp("setOnline", false);
-	await captureScreen("discovery/home-offline");
+	await phone.captureOffline("discovery/home-offline");
 };
 
 export const captureHomeWithoutBars = async (phone) => {
-	const { page, captureScreen } = phone;
 	await phone.signInAs(await phone.seedGuest());
-	await pressButton(page, "Japanese");
-	await pressButton(page, "Quiet");
-	await captureScreen("discovery/home-empty");
+	await phone.pressButton("Japanese");
+	await phone.pressButton("Quiet");
+	await phone.captureScreen("discovery/home-empty");
 
-	await pressButton(page, "Widen to 5km");
-	await scrollBarList(page, 5000);
-	await captureScreen("discovery/home-empty-at-5km");
+	await phone.pressButton("Widen to 5km");
+	await scrollBarList(phone, 5000);
+	await phone.captureScreen("discovery/home-empty-at-5km");
 
-	await captureCatalogStates(phone, "home");
+	await phone.captureReload("discovery/home", ["catalog"]);
 };
 
 export const captureStationPicker = async (phone) => {
-	const { page, callApp, captureScreen } = phone;
 	await phone.signInAs(await phone.seedGuest(), "StationPicker");
-	await captureScreen("discovery/stations-location-denied");
+	await phone.captureScreen("discovery/stations-location-denied");
 
-	await page.getByLabel("Search stations").fill("판교");
-	await captureScreen("discovery/stations-empty");
+	await phone.typeText("Search stations", "판교");
+	await phone.captureScreen("discovery/stations-empty");
 
-	await page.getByLabel("Search stations").fill("ㄷㄷㅁ");
-	await captureScreen("discovery/stations-matches");
+	await phone.typeText("Search stations", "ㄷㄷㅁ");
+	await phone.captureScreen("discovery/stations-matches");
 
-	await pressButton(page, "Dongdaemun History");
-	await captureScreen("discovery/home-long-station-name");
+	await phone.pressButton("Dongdaemun History");
+	await phone.captureScreen("discovery/home-long-station-name");
 
-	await callApp("setPosition", getPositionNearStation("hapjeong", 180));
-	await pressButton(page, "change station");
-	await pressButton(page, "Find stations near me");
-	await captureScreen("discovery/stations");
+	await phone.callApp("setPosition", getPositionNearStation("hapjeong", 180));
+	await phone.pressButton("change station");
+	await phone.pressButton("Find stations near me");
+	await phone.captureScreen("discovery/stations");
 
-	await captureCatalogStates(phone, "stations");
+	await phone.captureReload("discovery/stations", ["catalog"]);
 };
 
 export const captureSearch = async (phone) => {
-	const { page, captureScreen } = phone;
 	const captureQuery = async (name, text) => {
-		await page.getByRole("textbox", { name: "AI search" }).fill(text);
-		await phone.waitUntilLoaded();
-		await captureScreen(`discovery/search-${name}`);
+		await phone.typeText("AI search", text);
+		await phone.captureScreen(`discovery/search-${name}`);
 	};
 	await openHome(phone);
 	await phone.openRoute("Search");
@@ -134,25 +121,22 @@ export const captureSearch = async (phone) => {
 	await captureQuery("empty", "동대문역사문화공원 만원대 양꼬치");
 	await captureQuery("too-long", "혼술 ".repeat(70));
 	await captureQuery("results", "을지로 3만원 이하 이자카야");
-	await captureCatalogStates(phone, "search");
+	await phone.captureOffline("discovery/search-offline");
+	await phone.captureReload("discovery/search", ["catalog"]);
 };
 
 export const captureWishlist = async (phone) => {
-	const { callApp, captureScreen } = phone;
 	const { guest, bars } = await openHome(phone);
 	await phone.openRoute("GuestTabs", { screen: "Wishlist" });
-	await captureScreen("discovery/wishlist-empty");
+	await phone.captureScreen("discovery/wishlist-empty");
 
 	for (const barId of ["unlisted", bars[3].id, bars[1].id, bars[0].id]) {
 		await seedWishlistEntry(phone, guest, barId);
 	}
-	await phone.waitUntilLoaded();
-	await captureScreen("discovery/wishlist");
+	await phone.waitForText("Euljiro 3-ga 120m");
+	await phone.captureScreen("discovery/wishlist");
 
-	await callApp("setOnline", false);
-	await captureScreen("discovery/wishlist-offline");
-	await callApp("setOnline", true);
-	await phone.waitUntilLoaded();
+	await phone.captureOffline("discovery/wishlist-offline");
 
-	await captureCatalogStates(phone, "wishlist");
+	await phone.captureReload("discovery/wishlist", ["catalog"]);
 };

@@ -11,58 +11,56 @@ const NEARBY_BARS = [
 	{ name: "혼술상회", foodType: "japanese", lat: 37.5605, lng: 126.9826 },
 ];
 
-const waitUntilDrawn = async ({ page, waitUntilLoaded }) => {
-	await waitUntilLoaded();
-	await page.locator('[data-testid="map-view"][aria-busy="false"]').waitFor();
-};
-
 const openMap = async (phone) => {
 	await phone.signInAs(await phone.seedGuest(), "Map");
-	await waitUntilDrawn(phone);
+};
+
+const dragMap = async ({ page }) => {
+	await page.mouse.move(60, 420);
+	await page.mouse.down();
+	await page.mouse.move(160, 390, { steps: 5 });
+	await page.mouse.up();
 };
 
 // The map opens centred on the station, so a press in its middle finds a bar there.
-const pressMapCenter = ({ page }) => page.getByTestId("map-view").click();
+const pressMapCenter = (phone) => phone.page.getByTestId("map-view").click();
 
 export const captureMap = async (phone) => {
-	const { page, callApp, seedBar, captureScreen } = phone;
-	await seedBar({ ...STATION, photoCount: 1, ratingSum: 48, reviewCount: 10 });
-	for (const bar of NEARBY_BARS) await seedBar(bar);
-	await callApp(
+	await phone.seedBar({
+		...STATION,
+		photoCount: 1,
+		ratingSum: 48,
+		reviewCount: 10,
+	});
+	for (const bar of NEARBY_BARS) await phone.seedBar(bar);
+	await phone.callApp(
 		"setPosition",
 		createPositionNear({ lat: 37.5668, lng: 126.9876 }),
 	);
 	await openMap(phone);
-	await captureScreen("map/pins");
+	await phone.captureScreen("map/pins");
 
 	await pressMapCenter(phone);
-	await captureScreen("map/preview");
+	await phone.captureScreen("map/preview");
 
-	await callApp("setOnline", false);
-	await captureScreen("map/offline");
-	await callApp("setOnline", true);
+	await phone.captureOffline("map/offline");
 
-	await page.getByRole("button", { name: "Within 1.5km" }).click();
-	await page.getByRole("button", { name: "Within 500m" }).click();
-	await waitUntilDrawn(phone);
-	await captureScreen("map/smallest-radius");
+	await phone.pressButton("Within 1.5km");
+	await phone.pressButton("Within 500m");
+	await phone.captureScreen("map/smallest-radius");
 };
 
 export const captureMapDragged = async (phone) => {
-	const { page, seedBar, captureScreen } = phone;
-	for (const bar of NEARBY_BARS) await seedBar(bar);
+	for (const bar of NEARBY_BARS) await phone.seedBar(bar);
 	await openMap(phone);
-	await page.getByRole("button", { name: "Within 1.5km" }).click();
-	await page.getByRole("button", { name: "Within 5km" }).click();
-	await waitUntilDrawn(phone);
-	await captureScreen("map/largest-radius");
+	await phone.pressButton("Within 1.5km");
+	await phone.pressButton("Within 5km");
+	await phone.captureScreen("map/largest-radius");
 
-	await page.mouse.move(60, 420);
-	await page.mouse.down();
-	await page.mouse.move(240, 390, { steps: 20 });
-	await page.mouse.up();
-	await waitUntilDrawn(phone);
-	await captureScreen("map/dragged");
+	// A new window width frames the search area again.
+	await phone.captureScreen("map/dragged", {
+		restoreState: () => dragMap(phone),
+	});
 };
 
 export const captureMapBuilding = async (phone) => {
@@ -81,13 +79,12 @@ export const captureMapEmpty = async (phone) => {
 	await openMap(phone);
 	await phone.captureScreen("map/empty");
 
-	await phone.page.getByRole("button", { name: "Go to my location" }).click();
+	await phone.pressButton("Go to my location");
+	await phone.waitForText("Open Settings");
 	await phone.captureScreen("map/location-denied");
 };
 
 export const captureMapLoading = async (phone) => {
-	await phone.signInAs(await phone.seedGuest());
-	await phone.callApp("stallQueries");
-	await phone.callApp("reloadQueries", ["catalog"]);
-	await phone.captureLoadingAndError("map/map", "Map");
+	await openMap(phone);
+	await phone.captureReload("map/map", ["catalog"]);
 };

@@ -1,7 +1,7 @@
+import { seedFaq } from "../../../test/support/backOfficeData.js";
+import { seedExtraCard } from "../../../test/support/recordSeeds.js";
 import { DEFAULT_NOW, getSaturdayTime } from "../../../test/support/time.js";
 import { DECLINED_CARD_NUMBER } from "../../fakes/fakePaymentGateway.js";
-import { buildPaymentMethod } from "../../seed/builders.js";
-import { pressButton } from "../interactions.js";
 
 const LIST_SCREENS = [
 	["points", "Points"],
@@ -50,21 +50,6 @@ const HISTORY_BY_COLLECTION = {
 	],
 };
 
-const FAQS = [
-	{
-		question: "포인트는 언제부터 쓸 수 있나요?",
-		answer: "100포인트부터 자리에서 결제할 때 쓸 수 있어요.",
-		questionEn: "When can I spend my points?",
-		answerEn: "From a balance of 100, when you pay at the table.",
-	},
-	{
-		question: "예약은 언제까지 취소할 수 있나요?",
-		answer: "예약 30분 전까지 바로 취소할 수 있어요.",
-		questionEn: "How late can I cancel a reservation?",
-		answerEn: "Until 30 minutes before it starts.",
-	},
-];
-
 const openMyPage = (phone, user) =>
 	phone.signInAs(user, "GuestTabs", { screen: "MyPage" });
 
@@ -76,26 +61,26 @@ const captureLists = async (phone, suffix) => {
 };
 
 export const captureMyPage = async (phone) => {
-	const { page, captureScreen } = phone;
 	await openMyPage(
 		phone,
 		await phone.seedGuest({ provider: "kakao", pointsBalance: 1250 }),
 	);
-	await captureScreen("my-page/top");
+	await phone.captureScreen("my-page/top");
+	await phone.captureOffline("my-page/offline");
 
-	await pressButton(page, "Edit name");
-	await captureScreen("my-page/name");
+	await phone.pressButton("Edit name");
+	await phone.captureScreen("my-page/name");
 
-	await pressButton(page, "Close");
-	await page.getByText("Withdraw").scrollIntoViewIfNeeded();
-	await captureScreen("my-page/bottom");
+	await phone.pressButton(/^Close$/);
+	await phone.scrollToText("Withdraw");
+	await phone.captureScreen("my-page/bottom");
 
-	await pressButton(page, "Sign out");
-	await captureScreen("my-page/sign-out");
+	await phone.pressButton("Sign out");
+	await phone.captureScreen("my-page/sign-out");
 
-	await pressButton(page, "Not now");
-	await pressButton(page, "Language");
-	await captureScreen("my-page/language");
+	await phone.pressButton("Not now");
+	await phone.pressButton("Language");
+	await phone.captureScreen("my-page/language");
 };
 
 export const captureSuspendedOwner = async (phone) => {
@@ -106,6 +91,13 @@ export const captureSuspendedOwner = async (phone) => {
 	});
 	await openMyPage(phone, owner);
 	await phone.captureScreen("my-page/suspended-owner");
+
+	await phone.updateRecord(`users/${owner.id}`, {
+		noShowCount: 10,
+		suspendedIndefinitely: true,
+	});
+	await phone.waitForText("10 no-shows");
+	await phone.captureScreen("my-page/suspended-indefinitely");
 };
 
 export const captureFilledLists = async (phone) => {
@@ -122,64 +114,66 @@ export const captureFilledLists = async (phone) => {
 			});
 		}
 	}
-	for (const [order, faq] of FAQS.entries())
-		await phone.seedRecord("faqs", { id: `faq-${order}`, order, ...faq });
-	await phone.seedRecord(
-		"paymentMethods",
-		buildPaymentMethod(guest, {
-			id: "second-card",
-			brand: "Mastercard",
-			last4: "4444",
-			isDefault: false,
-		}),
-	);
+	const faq = await seedFaq(phone);
+	await seedExtraCard(phone, guest, {
+		brand: "Mastercard",
+		last4: "4444",
+		createdAt: DEFAULT_NOW,
+	});
 	await phone.signInAs(guest);
 	await captureLists(phone, "filled");
 
-	await pressButton(phone.page, FAQS[0].questionEn);
-	await phone.callApp("setOnline", false);
-	await phone.captureScreen("my-page/faq-expanded-offline");
+	await phone.pressButton(faq.questionEn);
+	await phone.captureOffline("my-page/faq-expanded-offline");
 };
 
 export const captureEmptyLists = async (phone) => {
 	await phone.signInAs(await phone.seedUser());
 	await captureLists(phone, "empty");
+};
 
-	await phone.openRoute("InquiryComposer");
+export const captureInquiryForm = async (phone) => {
+	await phone.signInAs(await phone.seedUser(), "InquiryComposer");
 	await phone.captureScreen("my-page/inquiry-form");
+
+	await phone.typeText("Subject", "우산을 두고 왔어요");
+	await phone.pressButton("Send");
+	await phone.captureInvalidForm("my-page/inquiry-invalid");
+
+	await phone.pressButton("Back");
+	await phone.captureScreen("my-page/inquiry-discard");
 };
 
 export const captureLoadingLists = async (phone) => {
 	await phone.signInAs(await phone.seedGuest());
 	for (const [name, routeName, params] of LIST_SCREENS)
-		await phone.captureLoadingAndError(`my-page/${name}`, routeName, params);
-	await phone.captureLoadingAndError("my-page/withdrawal", "Withdrawal");
+		await phone.captureFirstLoad(`my-page/${name}`, routeName, params);
+	await phone.captureFirstLoad("my-page/withdrawal", "Withdrawal");
 };
 
 export const captureCardRemoval = async (phone) => {
 	await phone.signInAs(await phone.seedGuest(), "PaymentMethods");
-	await pressButton(phone.page, "Remove Visa");
+	await phone.pressButton("Remove Visa");
 	await phone.captureScreen("my-page/card-removal");
 };
 
 export const captureCardForm = async (phone) => {
-	const { page, captureScreen } = phone;
 	await phone.signInAs(await phone.seedUser(), "PaymentMethods", {
 		isRequired: true,
 	});
-	await captureScreen("my-page/card-required");
+	await phone.captureScreen("my-page/card-required");
 
-	await pressButton(page, "Back");
+	await phone.pressButton("Back");
 	await phone.openRoute("AddCard");
-	await pressButton(page, "Save card");
-	await captureScreen("my-page/card-invalid");
+	await phone.pressButton("Save card");
+	await phone.captureInvalidForm("my-page/card-invalid");
 
-	await page.getByLabel("Card number").fill(DECLINED_CARD_NUMBER);
-	await page.getByLabel("Expiry").fill("1230");
-	await page.getByLabel("CVC").fill("123");
-	await pressButton(page, "Save card");
-	await page.getByText("Your card was declined").waitFor();
-	await captureScreen("my-page/card-declined");
+	await phone.typeText("Card number", DECLINED_CARD_NUMBER);
+	await phone.typeText("Expiry", "1230");
+	await phone.typeText("CVC", "123");
+	await phone.pressButton("Save card");
+	await phone.waitForText("Your card was declined");
+	await phone.captureScreen("my-page/card-declined");
 };
 
 export const captureWithdrawal = async (phone) => {
@@ -192,11 +186,11 @@ export const captureWithdrawal = async (phone) => {
 	await phone.signInAs(guest, "Withdrawal");
 	await phone.captureScreen("my-page/withdrawal");
 
-	await pressButton(phone.page, "Withdraw");
+	await phone.pressButton("Withdraw");
 	await phone.captureScreen("my-page/withdrawal-confirm");
 
-	await pressButton(phone.page, "Not now");
+	await phone.pressButton("Not now");
 	await phone.setNow(reservation.startAt);
-	await phone.page.getByText("past its cancellation deadline").waitFor();
+	await phone.waitForText("past its cancellation deadline");
 	await phone.captureScreen("my-page/withdrawal-refused");
 };

@@ -1,15 +1,13 @@
 import { seedOwnedBar } from "../../../test/support/ownerSeeds.js";
 import { GatewayMode } from "../../fakes/fakePaymentGateway.js";
-import { captureFallbacks, seedBusyNight } from "../ownerNight.js";
+import { seedBusyNight } from "../ownerNight.js";
+import { LONG_BAR_NAME } from "../sampleBar.js";
 
 const TAB_BY_NAME = {
 	requests: "OwnerRequests",
 	arrivals: "OwnerArrivals",
 	orders: "OwnerOrders",
 };
-
-const getButton = (page, name) =>
-	page.getByRole("button", { name, exact: true });
 
 const openBusyTab = async (phone, screen) => {
 	const night = await seedBusyNight(phone);
@@ -18,108 +16,103 @@ const openBusyTab = async (phone, screen) => {
 };
 
 export const captureRequests = async (phone) => {
-	const { page, captureScreen } = phone;
 	await openBusyTab(phone, "OwnerRequests");
-	await captureScreen("owner/requests");
+	await phone.captureScreen("owner/requests");
+	await phone.captureOffline("owner/requests-offline");
 
-	await getButton(page, "Reject").first().click();
-	await captureScreen("owner/reject-request");
-	await getButton(page, "Not now").click();
+	await phone.page.getByRole("button", { name: "Reject" }).first().click();
+	await phone.captureScreen("owner/reject-request");
+	await phone.pressButton("Not now");
 
-	await getButton(page, "Reject").last().click();
-	await captureScreen("owner/reject-cancellation");
-	await getButton(page, "Not now").click();
-	await captureScreen("owner/requests-cancellation");
+	await phone.pressButton("Reject");
+	await phone.captureScreen("owner/reject-cancellation");
+	await phone.pressButton("Not now");
+	await phone.captureScreen("owner/requests-cancellation");
 };
 
 export const captureArrivals = async (phone) => {
-	const { page, captureScreen } = phone;
 	await openBusyTab(phone, "OwnerArrivals");
-	await captureScreen("owner/arrivals");
+	await phone.captureScreen("owner/arrivals");
+	await phone.captureOffline("owner/arrivals-offline");
 
-	await getButton(page, "Verify ID & open table").click();
-	await captureScreen("owner/verify-id");
-	await page.getByRole("radio", { name: "Seat 3" }).click();
-	await captureScreen("owner/verify-id-seat-in-use");
-	await getButton(page, "Close").click();
+	await phone.pressButton("Verify ID & open table");
+	await phone.captureScreen("owner/verify-id");
+	await phone.page.getByRole("radio", { name: "Seat 3" }).click();
+	await phone.captureScreen("owner/verify-id-seat-in-use");
+	await phone.pressButton("Close");
 
-	await getButton(page, "Cancel 한도윤's reservation").click();
-	await captureScreen("owner/cancel-reservation");
-	await getButton(page, "Not now").click();
-	await captureScreen("owner/arrivals-expected");
+	await phone.pressButton("Cancel 한도윤's reservation");
+	await phone.captureScreen("owner/cancel-reservation");
+	await phone.pressButton("Not now");
+	await phone.captureScreen("owner/arrivals-expected");
 
-	await page.getByRole("tab", { name: "Upcoming" }).click();
-	await captureScreen("owner/upcoming");
+	await phone.selectTab("Upcoming");
+	await phone.captureScreen("owner/upcoming");
 };
 
 export const captureTables = async (phone) => {
-	const { page, captureScreen, openRoute } = phone;
 	const { pairTable, newTable, closedTable } = await openBusyTab(
 		phone,
 		"OwnerArrivals",
 	);
-	await page.getByRole("tab", { name: "Tables" }).click();
-	await captureScreen("owner/tables");
+	await phone.selectTab("Tables");
+	await phone.captureScreen("owner/tables");
 
-	await openRoute("OwnerTable", { reservationId: pairTable.id });
-	await captureScreen("owner/table");
-	await getButton(page, "Close table").click();
-	await captureScreen("owner/table-close");
-	await getButton(page, "Not now").click();
+	await phone.openRoute("OwnerTable", { reservationId: pairTable.id });
+	await phone.captureScreen("owner/table");
+	await phone.pressButton("Close table");
+	await phone.captureScreen("owner/table-close");
+	await phone.pressButton("Not now");
 
-	await openRoute("OwnerTable", { reservationId: newTable.id });
-	await captureScreen("owner/table-empty");
-	await openRoute("OwnerTable", { reservationId: closedTable.id });
-	await captureScreen("owner/table-closed");
-	await captureFallbacks(phone, "table");
+	await phone.openRoute("OwnerTable", { reservationId: newTable.id });
+	await phone.captureScreen("owner/table-empty");
+	await phone.openRoute("OwnerTable", { reservationId: closedTable.id });
+	await phone.captureScreen("owner/table-closed");
+	await phone.captureReload("owner/table", ["ownBar"]);
 };
 
 export const captureOrders = async (phone) => {
-	const { page, callApp, captureScreen } = phone;
 	const { pairTable, seedServiceCall } = await openBusyTab(
 		phone,
 		"OwnerOrders",
 	);
-	await captureScreen("owner/orders");
+	await phone.captureScreen("owner/orders");
 
 	await seedServiceCall(pairTable, "wipes", "20:55");
 	await seedServiceCall(pairTable, "help", "21:01");
-	await page.getByText("Go here first").waitFor();
-	await captureScreen("owner/orders-help");
+	await phone.waitForText("Go here first");
+	await phone.captureScreen("owner/orders-help");
 
-	await callApp("setOnline", false);
-	await captureScreen("owner/orders-offline");
-	await callApp("setOnline", true);
+	await phone.captureOffline("owner/orders-offline");
 
-	await getButton(page, "Refund").first().click();
-	await captureScreen("owner/refund");
+	await phone.page.getByRole("button", { name: "Refund" }).first().click();
+	await phone.captureScreen("owner/refund");
 	await phone.setGatewayMode(GatewayMode.UNREACHABLE);
-	await getButton(page, "Refund ₩24,000").click();
-	await page.getByText("Refunding").scrollIntoViewIfNeeded();
-	await captureScreen("owner/orders-refunding");
+	await phone.pressButton("Refund ₩24,000");
+	await phone.scrollToText("Refunding");
+	await phone.captureScreen("owner/orders-refunding");
 
-	await page.getByText("Table closed").scrollIntoViewIfNeeded();
-	await captureScreen("owner/orders-closed-table");
+	await phone.scrollToText("Table closed");
+	await phone.captureScreen("owner/orders-closed-table");
 };
 
 export const captureEmptyQueues = async (phone) => {
-	const { page, captureScreen, openRoute } = phone;
 	const { owner } = await seedOwnedBar(phone, {
-		name: "을지로 골목 끝에서 혼자 마시는 아주 작은 위스키 바",
+		name: LONG_BAR_NAME,
 		isAcceptingRequests: false,
 	});
 	await phone.signInAs(owner);
 
 	for (const [name, screen] of Object.entries(TAB_BY_NAME)) {
-		await openRoute("OwnerTabs", { screen });
-		await captureScreen(`owner/${name}-empty`);
-		await captureFallbacks(phone, name);
+		await phone.openRoute("OwnerTabs", { screen });
+		await phone.captureScreen(`owner/${name}-empty`);
+		await phone.captureReload(`owner/${name}`, ["ownBar"]);
 	}
 
-	await openRoute("OwnerTabs", { screen: "OwnerArrivals" });
+	await phone.openRoute("OwnerTabs", { screen: "OwnerArrivals" });
 	for (const name of ["tables", "upcoming"]) {
-		await page.getByRole("tab", { name }).click();
-		await captureScreen(`owner/${name}-empty`);
+		await phone.selectTab(name);
+		await phone.captureScreen(`owner/${name}-empty`);
 	}
-	await captureFallbacks(phone, "bar", ["bars"]);
+	await phone.captureReload("owner/bar", ["bars"]);
 };

@@ -1,21 +1,16 @@
 import { kebabCase } from "es-toolkit";
-import {
-	CancelReason,
-	NotificationType,
-} from "../../../functions/domain/enums.js";
+import { CancelReason } from "../../../functions/domain/enums.js";
 import {
 	addMinutes,
 	DAY_MINUTES,
 } from "../../../functions/domain/seoulTime.js";
 import { LocationStatus } from "../../../src/utils/locationStatus.js";
+import { seedReview } from "../../../test/support/recordSeeds.js";
 import { getFridayTime, getSaturdayTime } from "../../../test/support/time.js";
 import { createPositionNear } from "../../fakes/fakeDevice.js";
+import { LONG_BAR_NAME, SAMPLE_BAR_FIELDS } from "../sampleBar.js";
 
-const BAR_FIELDS = {
-	photoCount: 1,
-	directions: "을지로3가역 11번 출구 · 지하 1층",
-};
-const LONG_BAR_NAME = "을지로 골목 끝 아주 오래된 작은 위스키 도서관";
+const BAR_FIELDS = { directions: SAMPLE_BAR_FIELDS.directions, photoCount: 1 };
 const START_AT = getFridayTime("20:00");
 
 const DETAIL_STATES = [
@@ -54,18 +49,21 @@ const DETAIL_STATES = [
 	},
 ];
 
-const signInAtBar = async ({ seedGuest, seedBar, callApp, signInAs }) => {
-	const [guest, bar] = await Promise.all([seedGuest(), seedBar(BAR_FIELDS)]);
-	await callApp("setPosition", createPositionNear(bar, 20));
-	await signInAs(guest);
+const signInAtBar = async (phone) => {
+	const [guest, bar] = await Promise.all([
+		phone.seedGuest(),
+		phone.seedBar(BAR_FIELDS),
+	]);
+	await phone.callApp("setPosition", createPositionNear(bar, 20));
+	await phone.signInAs(guest);
 	return { guest, bar };
 };
 
 const openReservation = async (phone, { guest, bar }, { time, ...fields }) => {
-	const { id } = await phone.seedReservation(guest, bar, fields);
+	const reservation = await phone.seedReservation(guest, bar, fields);
 	await phone.setNow(getFridayTime(time));
-	await phone.openRoute("ReservationDetail", { reservationId: id });
-	return id;
+	await phone.openRoute("ReservationDetail", { reservationId: reservation.id });
+	return reservation;
 };
 
 export const captureStatuses = async (phone) => {
@@ -91,21 +89,12 @@ export const captureCancelReasons = async (phone) => {
 };
 
 export const captureReviewedVisit = async (phone) => {
-	const visit = await signInAtBar(phone);
-	const id = await openReservation(phone, visit, {
+	const reservation = await openReservation(phone, await signInAtBar(phone), {
 		time: "22:00",
 		status: "completed",
 	});
-	await phone.seedRecord("reviews", {
-		id,
-		reservationId: id,
-		userId: visit.guest.id,
-		barId: visit.bar.id,
-		rating: 5,
-		text: "혼자 가도 전혀 어색하지 않아요. 또 갈게요.",
-		createdAt: getFridayTime("22:00"),
-	});
-	await phone.page.getByText("Your review").waitFor();
+	await seedReview(phone, reservation);
+	await phone.waitForText("Your review");
 	await phone.captureScreen("reservation/completed-reviewed");
 };
 
@@ -114,24 +103,22 @@ export const captureCancellationSheets = async (phone) => {
 		time: "19:20",
 		status: "confirmed",
 	});
-	await phone.page.getByRole("button", { name: "Cancel" }).click();
+	await phone.pressButton("Cancel");
 	await phone.captureScreen("reservation/cancel-sheet");
 
 	await phone.setNow(getFridayTime("19:40"));
-	await phone.page.getByText("Ask the bar to cancel?").waitFor();
+	await phone.waitForText("Ask the bar to cancel?");
 	await phone.captureScreen("reservation/cancellation-request-sheet");
 };
 
 export const captureCheckIn = async (phone) => {
-	const { callApp, setNow, waitUntilLoaded, captureScreen } = phone;
 	const visit = await signInAtBar(phone);
 	await openReservation(phone, visit, { time: "19:51", status: "confirmed" });
 
 	const captureLocation = async (name, method, value) => {
-		await callApp(method, value);
-		await setNow(getFridayTime("19:51"));
-		await waitUntilLoaded();
-		await captureScreen(`reservation/check-in-${name}`);
+		await phone.callApp(method, value);
+		await phone.setNow(getFridayTime("19:51"));
+		await phone.captureScreen(`reservation/check-in-${name}`);
 	};
 	const farPosition = createPositionNear(visit.bar, 120);
 	await captureLocation("too-far", "setPosition", farPosition);
@@ -151,26 +138,25 @@ export const captureCheckIn = async (phone) => {
 		createPositionNear(visit.bar, 20),
 	);
 
-	await callApp("setOnline", false);
-	await captureScreen("reservation/offline");
+	await phone.captureOffline("reservation/offline");
 };
 
 export const captureReservationLists = async (phone) => {
-	const { page, seedReservation, waitUntilLoaded, captureScreen } = phone;
 	const { guest, bar } = await signInAtBar(phone);
 	const otherBar = await phone.seedBar({ name: LONG_BAR_NAME });
 	const captureTabs = async (suffix) => {
 		for (const tabName of ["Past", "Upcoming"]) {
-			await page.getByRole("tab", { name: tabName }).click();
-			await waitUntilLoaded();
-			await captureScreen(`reservations/${tabName.toLowerCase()}${suffix}`);
+			await phone.selectTab(tabName);
+			await phone.captureScreen(
+				`reservations/${tabName.toLowerCase()}${suffix}`,
+			);
 		}
 	};
 	await phone.openRoute("GuestTabs", { screen: "Reservations" });
 	await captureTabs("-empty");
 
-	await seedReservation(guest, bar, { status: "confirmed" });
-	await seedReservation(guest, otherBar, {
+	await phone.seedReservation(guest, bar, { status: "confirmed" });
+	await phone.seedReservation(guest, otherBar, {
 		startAt: getSaturdayTime("21:00"),
 		partySize: 2,
 	});
@@ -181,60 +167,21 @@ export const captureReservationLists = async (phone) => {
 		"expired",
 		"rejected",
 	].entries()) {
-		await seedReservation(guest, index === 1 ? otherBar : bar, {
+		await phone.seedReservation(guest, index === 1 ? otherBar : bar, {
 			status,
 			startAt: addMinutes(START_AT, -(index + 3) * DAY_MINUTES),
 		});
 	}
 	await captureTabs("");
-	await phone.callApp("setOnline", false);
-	await captureScreen("reservations/offline");
-};
-
-export const captureNotifications = async (phone) => {
-	const now = getFridayTime("19:12");
-	const guest = await phone.seedGuest({
-		notificationsReadAt: addMinutes(now, -200),
-	});
-	await phone.setNow(now);
-	await phone.signInAs(guest, "Notifications");
-	await phone.captureScreen("notifications/empty");
-
-	const types = [
-		NotificationType.FREE_CANCELLATION_ENDING,
-		NotificationType.RESERVATION_CONFIRMED,
-		NotificationType.SEAT_FREED,
-		NotificationType.RESERVATION_EXPIRED,
-		NotificationType.ORDER_REFUNDED,
-	];
-	for (const [index, type] of types.entries()) {
-		await phone.seedRecord("notifications", {
-			id: type,
-			userId: guest.id,
-			type,
-			params: {
-				barName: "달빛한잔",
-				startAtMs: START_AT.getTime(),
-				totalKrw: 12_000,
-			},
-			createdAt: addMinutes(now, -12 - 120 * index ** 2),
-		});
-	}
-	await phone.page.getByText("Your order was refunded").waitFor();
-	await phone.captureScreen("notifications/list");
+	await phone.captureOffline("reservations/offline");
 };
 
 export const captureLoadingStates = async (phone) => {
-	await phone.signInAs(await phone.seedGuest());
-	await phone.callApp("stallQueries");
-	await phone.callApp("reloadQueries", ["reservations"]);
-	await phone.captureLoadingAndError("reservations/list", "GuestTabs", {
+	await phone.signInAs(await phone.seedGuest(), "GuestTabs", {
 		screen: "Reservations",
 	});
-	await phone.captureLoadingAndError(
-		"reservation/detail",
-		"ReservationDetail",
-		{ reservationId: "stalled" },
-	);
-	await phone.captureLoadingAndError("notifications/list", "Notifications");
+	await phone.captureReload("reservations/list", ["reservations"]);
+	await phone.captureFirstLoad("reservation/detail", "ReservationDetail", {
+		reservationId: "stalled",
+	});
 };

@@ -1,22 +1,9 @@
 import { dragSlider } from "../../../test/support/chromium.js";
 import { getFridayTime } from "../../../test/support/time.js";
 import { GatewayMode } from "../../fakes/fakePaymentGateway.js";
-import { pressButton } from "../interactions.js";
+import { LONG_BAR_NAME, seedSampleMenu } from "../sampleBar.js";
 
-const MENU_ROWS = [
-	["유자 하이볼", 9000, "glass", "whisky"],
-	["오늘의 사케 한 잔", 12_000, "glass", "sake"],
-	["모둠꼬치 4종", 16_000, "food", "skewer"],
-	["고등어 봉초밥", 18_000, "food", "sushi", false],
-	[
-		"제주 한라봉과 로즈메리를 넣은 수제 스파클링 에이드",
-		7000,
-		"nonAlcoholic",
-		"softDrink",
-	],
-];
-
-const seedVisit = async (phone, { status = "seated", barFields } = {}) => {
+const signInAtTable = async (phone, { status = "seated", barFields } = {}) => {
 	const guest = await phone.seedGuest({ pointsBalance: 250 });
 	const bar = await phone.seedBar(barFields);
 	const session = await phone.seedTableSession(guest, bar, { status });
@@ -25,99 +12,95 @@ const seedVisit = async (phone, { status = "seated", barFields } = {}) => {
 	return { bar, session, params: { reservationId: session.id } };
 };
 
-const seedMenu = (phone, bar) =>
-	Promise.all(
-		MENU_ROWS.map(
-			([name, priceKrw, category, illustration, available = true], order) =>
-				phone.seedMenuItem(bar, {
-					name,
-					priceKrw,
-					category,
-					illustration,
-					available,
-					order,
-				}),
-		),
-	);
-
 const openTableWithCart = async (phone) => {
-	const { bar, session, params } = await seedVisit(phone);
-	const menuItems = await seedMenu(phone, bar);
+	const { bar, session, params } = await signInAtTable(phone);
+	const menuItems = await seedSampleMenu(phone, bar);
 	await phone.seedOrder(session, [menuItems[1]]);
 	await phone.updateRecord(`tableSessions/${session.id}`, { orderCount: 1 });
 	await phone.openRoute("TableSession", params);
-	await pressButton(phone.page, "Add 유자 하이볼");
-	await pressButton(phone.page, "Add 모둠꼬치 4종");
+	await phone.pressButton("Add 유자 하이볼");
+	await phone.pressButton("Add 모둠꼬치 4종");
 	return menuItems;
 };
 
 export const captureTable = async (phone) => {
-	const { page, captureScreen } = phone;
 	await openTableWithCart(phone);
-	await pressButton(page, "Water");
-	await pressButton(page, "Set a budget");
-	await pressButton(page, "₩50,000");
-	await captureScreen("table/budget");
+	await phone.pressButton("Water");
+	await phone.pressButton("Set a budget");
+	await phone.pressButton("₩50,000");
+	await phone.captureScreen("table/budget");
 
-	await pressButton(page, "Save");
-	await page.getByRole("switch").click();
-	await captureScreen("table/ordering");
+	await phone.pressButton("Save");
+	await phone.page.getByRole("switch").click();
+	await phone.captureScreen("table/ordering");
 
-	await pressButton(page, "Cart and note");
-	await page.getByLabel("Note for staff").fill("얼음은 적게 주세요");
-	await captureScreen("table/cart");
+	await phone.pressButton("Cart and note");
+	await phone.typeText("Note for staff", "얼음은 적게 주세요");
+	await phone.captureScreen("table/cart");
 
-	await pressButton(page, "Done");
-	await pressButton(page, "Increase 모둠꼬치 4종");
+	await phone.pressButton("Done");
+	await phone.pressButton("Increase 모둠꼬치 4종");
 	const [call] = await phone.listRecords("serviceCalls");
-	await pressButton(page, "I need help");
+	await phone.pressButton("I need help");
 	await phone.updateRecord(`serviceCalls/${call.id}`, { status: "done" });
-	await page.getByLabel("Water, done").waitFor();
+	await phone.page.getByLabel("Water, done").waitFor();
 	await phone.callApp("hideToast");
-	await captureScreen("table/over-budget-and-help");
+	await phone.captureScreen("table/over-budget-and-help");
 
-	await phone.callApp("setOnline", false);
-	await captureScreen("table/offline");
+	await phone.captureOffline("table/offline");
 };
 
-export const capturePaymentProblems = async (phone) => {
-	const { page, callApp, captureScreen } = phone;
+export const capturePayment = async (phone) => {
+	await openTableWithCart(phone);
+	const routePromise = new Promise((resolve) =>
+		phone.page.route("**/payOrder", resolve, { times: 1 }),
+	);
+	await dragSlider(phone.page);
+	const pendingRoute = await routePromise;
+	await phone.captureScreen("table/paying");
+
+	await pendingRoute.continue();
+	await phone.waitForText("Your order is on its way");
+	await phone.captureScreen("table/paid");
+};
+
+export const capturePaymentFailures = async (phone) => {
 	const [highball, , skewers] = await openTableWithCart(phone);
 	const captureSwipe = async (name, expectedText) => {
-		await dragSlider(page);
-		await page.getByText(expectedText).waitFor();
-		await callApp("hideToast");
-		await captureScreen(name);
+		await dragSlider(phone.page);
+		await phone.waitForText(expectedText);
+		await phone.callApp("hideToast");
+		await phone.captureScreen(name);
 	};
 
 	await phone.updateRecord(`menuItems/${highball.id}`, { priceKrw: 10_000 });
 	await phone.updateRecord(`menuItems/${skewers.id}`, { available: false });
-	await page.getByText("has sold out").waitFor();
-	await captureScreen("table/menu-changed");
+	await phone.waitForText("has sold out");
+	await phone.captureScreen("table/menu-changed");
 
-	await pressButton(phone.page, "Update my cart");
+	await phone.pressButton("Update my cart");
 	await phone.setGatewayMode(GatewayMode.DECLINE);
 	await captureSwipe("table/declined", "nothing was ordered");
 
-	await page.route("**/payOrder", (route) => route.abort());
+	await phone.page.route("**/payOrder", (route) => route.abort());
 	await captureSwipe("table/unconfirmed", "We didn't hear back");
-	await page.unroute("**/payOrder");
+	await phone.page.unroute("**/payOrder");
 
 	await phone.setGatewayMode(GatewayMode.UNREACHABLE);
 	await captureSwipe("table/pending", "No need to order again");
 };
 
 export const captureEmptyTable = async (phone) => {
-	const { params } = await seedVisit(phone, {
-		barFields: { name: "을지로 골목 끝 작은 불빛 아래 위스키와 재즈" },
+	const { params } = await signInAtTable(phone, {
+		barFields: { name: LONG_BAR_NAME },
 	});
 	await phone.openRoute("TableSession", params);
 	await phone.captureScreen("table/no-menu");
 
-	await pressButton(phone.page, "Close the table");
+	await phone.pressButton("Close the table");
 	await phone.captureScreen("table/close");
 
-	await pressButton(phone.page, "Not now");
+	await phone.pressButton("Not now");
 	await phone.openRoute("Receipt", params);
 	await phone.captureScreen("table/receipt-empty");
 
@@ -126,8 +109,8 @@ export const captureEmptyTable = async (phone) => {
 };
 
 export const captureReceipt = async (phone) => {
-	const { bar, session, params } = await seedVisit(phone);
-	const [highball, , , , ade] = await seedMenu(phone, bar);
+	const { bar, session, params } = await signInAtTable(phone);
+	const [highball, , , , soda] = await seedSampleMenu(phone, bar);
 	const instant = getFridayTime("20:30");
 	const orderFields = [
 		{ status: "refunded", refundRequestedAt: instant },
@@ -143,7 +126,7 @@ export const captureReceipt = async (phone) => {
 		},
 	];
 	for (const [index, fields] of orderFields.entries()) {
-		await phone.seedOrder(session, [{ ...highball, qty: 2 }, ade], {
+		await phone.seedOrder(session, [{ ...highball, qty: 2 }, soda], {
 			...fields,
 			orderNumber: index + 1,
 		});
@@ -160,36 +143,37 @@ export const captureReceipt = async (phone) => {
 };
 
 export const captureReview = async (phone) => {
-	const { page, captureScreen } = phone;
-	const { params } = await seedVisit(phone, {
+	const { params } = await signInAtTable(phone, {
 		status: "completed",
 		barFields: { photoCount: 1 },
 	});
 	await phone.openRoute("TableSession", params);
-	await captureScreen("table/closed");
+	await phone.captureScreen("table/closed");
 
-	await pressButton(page, "Write a review");
-	await pressButton(page, "Submit");
-	await captureScreen("table/review-invalid");
+	await phone.pressButton("Write a review");
+	await phone.pressButton("Submit");
+	await phone.captureInvalidForm("table/review-invalid");
 
-	await page.getByLabel("Rating", { exact: true }).click();
-	await page
-		.getByLabel("Your review")
-		.fill("조용해서 혼자 책 읽으며 마시기 좋았어요.");
-	await captureScreen("table/review");
+	await phone.page.getByLabel("Rating", { exact: true }).click();
+	await phone.typeText(
+		"Your review",
+		"조용해서 혼자 책 읽으며 마시기 좋았어요.",
+	);
+	await phone.captureScreen("table/review");
 
-	await pressButton(page, "Submit");
-	await page.getByText("You earned").waitFor();
-	await captureScreen("table/review-sent");
+	await phone.pressButton("Submit");
+	await phone.waitForText("You earned");
+	await phone.captureScreen("table/review-sent");
 
-	await pressButton(page, "Done");
+	await phone.pressButton("Done");
 	await phone.openRoute("ReviewComposer", params);
-	await captureScreen("table/review-exists");
+	await phone.captureScreen("table/review-exists");
 };
 
 export const captureTableLoading = async (phone) => {
-	const { params } = await seedVisit(phone);
-	await phone.captureLoadingAndError("table/table", "TableSession", params);
-	await phone.captureLoadingAndError("table/receipt", "Receipt", params);
-	await phone.captureLoadingAndError("table/review", "ReviewComposer", params);
+	const { params } = await signInAtTable(phone);
+	await phone.captureFirstLoad("table/table", "TableSession", params);
+	await phone.openRoute("Receipt", params);
+	await phone.captureReload("table/receipt", ["orders"]);
+	await phone.captureFirstLoad("table/review", "ReviewComposer", params);
 };
