@@ -1,5 +1,4 @@
-import { addMinutes } from "@hanjari/functions/domain/seoulTime";
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { range } from "es-toolkit";
 import { Dimensions, Linking } from "react-native";
 import { setUpApp } from "../support/app";
@@ -7,8 +6,10 @@ import {
 	chooseOption,
 	pressButton,
 	pressControl,
+	scrollToListEnd,
+	waitForRowCount,
 } from "../support/interactions";
-import { DEFAULT_NOW } from "../support/time";
+import { seedPublicReview } from "../support/recordSeeds";
 
 const app = setUpApp();
 
@@ -16,18 +17,6 @@ const openBar = async (bar, tabName) => {
 	await app.launchAs(await app.seedGuest(), "BarDetail", { barId: bar.id });
 	if (tabName) await pressControl("tab", tabName);
 };
-
-const seedPublicReview = (bar, index, fields) =>
-	app.seedRecord("publicReviews", {
-		id: `review-${index}`,
-		barId: bar.id,
-		authorName: "이**",
-		rating: 5,
-		text: `Review number ${index}`,
-		reply: null,
-		createdAt: addMinutes(DEFAULT_NOW, -index),
-		...fields,
-	});
 
 test("shows the distance from the bar's station", async () => {
 	await openBar(await app.seedBar());
@@ -75,7 +64,7 @@ test("marks a sold-out menu item", async () => {
 describe("Reviews", () => {
 	test("shows the owner's reply", async () => {
 		const bar = await app.seedBar();
-		await seedPublicReview(bar, 0, { reply: "또 들러 주세요." });
+		await seedPublicReview(app, bar, { reply: "또 들러 주세요." });
 
 		await openBar(bar, "Reviews");
 
@@ -84,19 +73,18 @@ describe("Reviews", () => {
 
 	test("loads the second page at the end of the first", async () => {
 		const bar = await app.seedBar();
-		await Promise.all(range(25).map((index) => seedPublicReview(bar, index)));
+		await Promise.all(range(25).map(() => seedPublicReview(app, bar)));
 		await openBar(bar, "Reviews");
-		const getList = () => screen.getByTestId("bar-detail-list");
-		await waitFor(() => expect(getList().props.data).toHaveLength(20));
+		await waitForRowCount("bar-detail-list", 20);
 
-		fireEvent(getList(), "endReached");
+		scrollToListEnd("bar-detail-list");
 
-		await waitFor(() => expect(getList().props.data).toHaveLength(25));
+		await waitForRowCount("bar-detail-list", 25);
 	});
 
 	test("reports a review with a reason", async () => {
 		const bar = await app.seedBar();
-		const review = await seedPublicReview(bar, 0);
+		const review = await seedPublicReview(app, bar);
 		await openBar(bar, "Reviews");
 
 		await pressButton("Report this review");

@@ -4,6 +4,7 @@ import { createPositionNear } from "../../dev/fakes/fakeDevice";
 import { toCoordinates } from "../../functions/domain/map/geoJson";
 import { FeatureKind } from "../../src/utils/mapPins";
 import { setUpApp } from "../support/app";
+import { seedBarsNearStations } from "../support/discoverySeeds";
 import { chooseOption, pressButton } from "../support/interactions";
 
 const app = setUpApp();
@@ -12,15 +13,12 @@ const EULJIRO = { lat: 37.5663, lng: 126.9917 };
 const GANGNAM = { lat: 37.4979, lng: 127.0276 };
 const BUSAN = { lat: 35.1796, lng: 129.0756 };
 
-const seedBarNorthOfStation = (distanceMeters, fields) => {
-	const { lat, lng } = createPositionNear(EULJIRO, distanceMeters);
-	return app.seedBar({ lat, lng, ...fields });
-};
-
-const openMap = async () => {
+const openMap = async (barSpecs = []) => {
+	const bars = await seedBarsNearStations(app, barSpecs);
 	await app.launchAs(await app.seedGuest());
 	await pressButton("Map");
 	await screen.findByTestId("map-view");
+	return bars;
 };
 
 const getMap = () => screen.getByTestId("map-view");
@@ -45,8 +43,7 @@ const dragMapTo = ({ lat, lng }) =>
 
 describe("pins", () => {
 	test("opens Bar detail through a pin's preview card", async () => {
-		const bar = await app.seedBar({ name: "Moonlight" });
-		await openMap();
+		const [bar] = await openMap([{ name: "Moonlight" }]);
 
 		pressMap(listFeatures(FeatureKind.PIN));
 		await pressButton(/Moonlight/);
@@ -58,8 +55,7 @@ describe("pins", () => {
 	});
 
 	test("centres on a pressed pin", async () => {
-		const bar = await app.seedBar({ lat: 37.5738, lng: 126.9898 });
-		await openMap();
+		const [bar] = await openMap([{ distanceMeters: 800 }]);
 
 		pressMap(listFeatures(FeatureKind.PIN));
 
@@ -67,19 +63,17 @@ describe("pins", () => {
 	});
 
 	test("closes the preview on a press beside the pins", async () => {
-		await app.seedBar({ name: "Moonlight" });
-		await openMap();
+		await openMap([{ name: "Moonlight" }]);
 		pressMap(listFeatures(FeatureKind.PIN));
 
 		pressMap(listFeatures(FeatureKind.SEARCH_AREA));
 
-		expect(screen.queryByText("Moonlight")).toBeNull();
+		expect(screen.queryByText("Moonlight")).not.toBeOnTheScreen();
 	});
 
 	test("closes the preview on Android Back", async () => {
 		const addBackListener = jest.spyOn(BackHandler, "addEventListener");
-		await app.seedBar();
-		await openMap();
+		await openMap([{ name: "Moonlight" }]);
 		pressMap(listFeatures(FeatureKind.PIN));
 
 		const [, handleBack] = addBackListener.mock.lastCall;
@@ -89,8 +83,7 @@ describe("pins", () => {
 	});
 
 	test("leaves out pins far outside the viewport", async () => {
-		await app.seedBar();
-		await openMap();
+		await openMap([{ name: "Moonlight" }]);
 
 		dragMapTo(GANGNAM);
 
@@ -98,8 +91,7 @@ describe("pins", () => {
 	});
 
 	test("zooms until a pressed cluster splits", async () => {
-		await Promise.all([0, 60].map((meters) => seedBarNorthOfStation(meters)));
-		await openMap();
+		await openMap([{ distanceMeters: 0 }, { distanceMeters: 60 }]);
 
 		pressMap(listFeatures(FeatureKind.CLUSTER));
 
@@ -107,9 +99,7 @@ describe("pins", () => {
 	});
 
 	test("pages through the bars of one building", async () => {
-		await app.seedBar({ name: "Basement" });
-		await app.seedBar({ name: "Rooftop" });
-		await openMap();
+		await openMap([{ name: "Basement" }, { name: "Rooftop" }]);
 		pressMap(listFeatures(FeatureKind.CLUSTER));
 
 		await pressButton("Next bar");
@@ -120,9 +110,10 @@ describe("pins", () => {
 
 describe("filters", () => {
 	test("shows only the pins of the chosen food type", async () => {
-		await seedBarNorthOfStation(0, { name: "Izakaya", foodType: "japanese" });
-		await seedBarNorthOfStation(900, { name: "Pocha", foodType: "korean" });
-		await openMap();
+		await openMap([
+			{ name: "Izakaya", foodType: "japanese" },
+			{ name: "Pocha", foodType: "korean", distanceMeters: 900 },
+		]);
 
 		await pressButton("Korean");
 
@@ -130,8 +121,7 @@ describe("filters", () => {
 	});
 
 	test("shares the food type with Home", async () => {
-		await app.seedBar({ foodType: "japanese" });
-		await openMap();
+		await openMap([{ foodType: "japanese" }]);
 
 		await pressButton("Korean");
 		await pressButton("Back");
@@ -142,8 +132,7 @@ describe("filters", () => {
 	});
 
 	test("adds the pins of a wider radius", async () => {
-		await seedBarNorthOfStation(2500, { name: "Uptown" });
-		await openMap();
+		await openMap([{ name: "Uptown", distanceMeters: 2500 }]);
 
 		await pressButton("Within 1.5km");
 		await chooseOption("Within 3km");
@@ -152,8 +141,7 @@ describe("filters", () => {
 	});
 
 	test("offers a wider radius when no bar matches", async () => {
-		await seedBarNorthOfStation(2500, { name: "Uptown" });
-		await openMap();
+		await openMap([{ name: "Uptown", distanceMeters: 2500 }]);
 
 		await pressButton(/Widen to/);
 
@@ -161,8 +149,7 @@ describe("filters", () => {
 	});
 
 	test("searches near the station that the map was dragged to", async () => {
-		await app.seedBar({ name: "Southside", ...GANGNAM });
-		await openMap();
+		await openMap([{ name: "Southside", stationId: "gangnam" }]);
 		dragMapTo(GANGNAM);
 
 		await pressButton("Search near Gangnam");
@@ -185,9 +172,11 @@ describe("location", () => {
 
 		await openMap();
 
-		expect(listFeatures(FeatureKind.USER)).toMatchObject([
-			{ geometry: { coordinates: toCoordinates(position) } },
-		]);
+		await waitFor(() =>
+			expect(listFeatures(FeatureKind.USER)).toMatchObject([
+				{ geometry: { coordinates: toCoordinates(position) } },
+			]),
+		);
 	});
 
 	test("recentres on the guest", async () => {
@@ -203,13 +192,12 @@ describe("location", () => {
 	});
 
 	test("links to Settings when recentring is denied", async () => {
-		const openSettings = jest.spyOn(Linking, "openSettings");
 		await openMap();
 
 		await pressButton("Go to my location");
 		await pressButton("Open Settings");
 
-		expect(openSettings).toHaveBeenCalled();
+		expect(Linking.openSettings).toHaveBeenCalled();
 	});
 
 	test("tells a guest in Busan that the map does not reach them", async () => {
@@ -225,8 +213,7 @@ describe("location", () => {
 });
 
 test("keeps the pins while offline", async () => {
-	await app.seedBar({ name: "Moonlight" });
-	await openMap();
+	await openMap([{ name: "Moonlight" }]);
 
 	app.setOnline(false);
 

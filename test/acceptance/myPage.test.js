@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { range } from "es-toolkit";
 import { setStringAsync } from "expo-clipboard";
 import { addMinutes } from "../../functions/domain/seoulTime";
@@ -7,6 +7,7 @@ import {
 	pressBottomTab,
 	pressButton,
 	pressControl,
+	scrollToListEnd,
 	typeText,
 } from "../support/interactions";
 import { DEFAULT_NOW } from "../support/time";
@@ -113,14 +114,14 @@ test("switches an owner to owner mode", async () => {
 
 	await pressButton("Switch to owner mode");
 
-	await waitFor(() => expect(app.getRoute().name).toBe("OwnerRequests"));
+	await app.waitForRoute("OwnerRequests");
 });
 
 test("offers a guest no owner mode", async () => {
 	await openMyPage();
 
 	await screen.findByText("Member code");
-	expect(screen.queryByText("Switch to owner mode")).toBeNull();
+	expect(screen.queryByText("Switch to owner mode")).not.toBeOnTheScreen();
 });
 
 test("loads the points ledger a page at a time, newest first", async () => {
@@ -143,7 +144,7 @@ test("loads the points ledger a page at a time, newest first", async () => {
 	await screen.findByText("+25P");
 	expect(listDeltas()).toEqual(range(25, 5, -1));
 
-	fireEvent(screen.getByTestId("point-entries"), "endReached");
+	scrollToListEnd("point-entries");
 
 	await waitFor(() => expect(listDeltas()).toEqual(range(25, 0, -1)));
 });
@@ -177,7 +178,16 @@ describe("Contact Us", () => {
 		expect(await screen.findByText(FAQ.question)).toBeOnTheScreen();
 	});
 
-	test("lists a sent inquiry as waiting, then with the operator's answer", async () => {
+	test("lists a sent inquiry as waiting", async () => {
+		await openMyPage();
+
+		await sendInquiry({ subject: "우산", body: "우산을 두고 왔어요." });
+
+		await screen.findByText("Waiting");
+		expect(screen.getByText("우산을 두고 왔어요.")).toBeOnTheScreen();
+	});
+
+	test("shows the operator's answer as it arrives", async () => {
 		await openMyPage();
 		await sendInquiry({ subject: "우산", body: "우산을 두고 왔어요." });
 		await screen.findByText("Waiting");
@@ -191,7 +201,6 @@ describe("Contact Us", () => {
 		expect(
 			await screen.findByText("매장에서 보관하고 있어요."),
 		).toBeOnTheScreen();
-		expect(screen.getByText("우산을 두고 왔어요.")).toBeOnTheScreen();
 	});
 
 	test("names the subject's limit at 101 characters", async () => {

@@ -26,7 +26,7 @@ beforeEach(async () => {
 	await app.seedReservation(guest, bookedBar, { status: "confirmed" });
 	await app.launchAs(guest);
 	await waitForBarNames(["Saved"]);
-	await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+	await app.waitForQueries();
 });
 
 const restartOffline = async () => {
@@ -42,7 +42,7 @@ describe("after a cold start with no network", () => {
 	test("Home shows the last list, without free times", async () => {
 		await waitForBarNames(["Saved"]);
 
-		expect(screen.queryByLabelText(/^Book Saved/)).toBeNull();
+		expect(screen.queryByLabelText(/^Book Saved/)).not.toBeOnTheScreen();
 	});
 
 	test("the wishlist is shown", async () => {

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { pressButton, pressControl, typeText } from "../support/interactions";
 import { setUpOwnerApp } from "../support/ownerApp";
-import { getSaturdayTime } from "../support/time";
+import { getFridayTime, getSaturdayTime } from "../support/time";
 
 const app = setUpOwnerApp();
 
@@ -73,7 +73,7 @@ describe("arrivals", () => {
 		await pressControl("radio", /The bar is closed/);
 		await pressButton("Cancel reservation");
 
-		await app.expectRecord(`reservations/${reservation.id}`, {
+		await app.waitForRecord(`reservations/${reservation.id}`, {
 			status: "cancelled",
 			cancelReason: "barClosed",
 		});
@@ -102,7 +102,7 @@ describe("opening a table", () => {
 		await pressControl("radio", "Seat 5");
 		await pressButton("Open table");
 
-		await app.expectRecord(`reservations/${reservation.id}`, {
+		await app.waitForRecord(`reservations/${reservation.id}`, {
 			status: "seated",
 			seatLabel: "5",
 		});
@@ -112,7 +112,7 @@ describe("opening a table", () => {
 		await typeText("Seat label", " 창가1 ");
 		await pressButton("Open table");
 
-		await app.expectRecord(`reservations/${reservation.id}`, {
+		await app.waitForRecord(`reservations/${reservation.id}`, {
 			status: "seated",
 			seatLabel: "창가1",
 		});
@@ -148,10 +148,14 @@ describe("open tables", () => {
 		await pressControl("tab", "Tables 1");
 	});
 
-	test("shows a table's elapsed time and its total after refunds", async () => {
-		await screen.findByText("₩18,000");
+	test("shows a table's total after refunds", async () => {
+		expect(await screen.findByText("₩18,000")).toBeOnTheScreen();
+	});
 
-		expect(screen.getByText(/^1 guest · 1 h 1[01] min$/)).toBeOnTheScreen();
+	test("shows a table's elapsed time", async () => {
+		await app.setNow(getFridayTime("21:30"));
+
+		expect(await screen.findByText("1 guest · 1 h 30 min")).toBeOnTheScreen();
 	});
 
 	test("lists a table's orders", async () => {
@@ -168,7 +172,7 @@ describe("open tables", () => {
 		await pressButton("Close table");
 
 		await screen.findByText("No open tables");
-		await app.expectRecord(`reservations/${session.id}`, {
+		await app.waitForRecord(`reservations/${session.id}`, {
 			status: "completed",
 		});
 	});

@@ -1,7 +1,14 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { FlatList } from "react-native";
-import { pressButton, pressControl, typeText } from "../support/interactions";
+import {
+	pressButton,
+	pressControl,
+	setSwitch,
+	typeText,
+	waitForTextRemoval,
+} from "../support/interactions";
 import { setUpOwnerApp } from "../support/ownerApp";
+import { seedPublicReview } from "../support/recordSeeds";
 import { FRIDAY, SATURDAY } from "../support/time";
 
 const app = setUpOwnerApp();
@@ -14,53 +21,49 @@ const openTile = async (title, time = "20:10") => {
 test("opens the notifications", async () => {
 	await openTile("Notifications");
 
-	await waitFor(() => expect(app.getRoute().name).toBe("Notifications"));
+	await app.waitForRoute("Notifications");
 });
 
 describe("menu availability", () => {
+	const SWITCH_LABEL = "유자 하이볼 is available";
 	let menuItem;
-	let toggle;
 
 	beforeEach(async () => {
 		menuItem = await app.seedMenuItem(app.bar);
 		await openTile("Menu");
-		toggle = await screen.findByLabelText("유자 하이볼 is available");
+		await screen.findByLabelText(SWITCH_LABEL);
 	});
 
 	test("marks an item sold out", async () => {
-		fireEvent(toggle, "valueChange", false);
+		await setSwitch(SWITCH_LABEL, false);
 
 		await screen.findByText("Sold out");
-		await app.expectRecord(`menuItems/${menuItem.id}`, { available: false });
+		await app.waitForRecord(`menuItems/${menuItem.id}`, { available: false });
 	});
 
 	test("restores the switch when the change fails", async () => {
 		app.setOnline(false);
 
-		fireEvent(toggle, "valueChange", false);
+		await setSwitch(SWITCH_LABEL, false);
 
 		await screen.findByText("You're offline");
-		await waitFor(() =>
-			expect(screen.queryByText("Sold out")).not.toBeOnTheScreen(),
-		);
+		await waitForTextRemoval("Sold out");
 	});
 
 	test("follows another phone that reverses the change", async () => {
 		const path = `menuItems/${menuItem.id}`;
-		fireEvent(toggle, "valueChange", false);
+		await setSwitch(SWITCH_LABEL, false);
 		await screen.findByText("1 sold out", { includeHiddenElements: true });
 
 		await app.updateRecord(path, { available: true });
 
-		await waitFor(() =>
-			expect(screen.queryByText("Sold out")).not.toBeOnTheScreen(),
-		);
+		await waitForTextRemoval("Sold out");
 	});
 });
 
 describe("review replies", () => {
 	beforeEach(async () => {
-		await app.seedPublicReview();
+		await seedPublicReview(app, app.bar);
 		await openTile("Reviews");
 		await pressButton("Reply");
 	});
@@ -91,8 +94,8 @@ describe("review replies", () => {
 });
 
 describe("closed dates", () => {
-	const expectClosedDates = (closedDates) =>
-		app.expectRecord(`bars/${app.bar.id}`, { closedDates });
+	const waitForClosedDates = (closedDates) =>
+		app.waitForRecord(`bars/${app.bar.id}`, { closedDates });
 
 	test("closes a date in a later month", async () => {
 		await openTile("Closed dates");
@@ -101,7 +104,7 @@ describe("closed dates", () => {
 		await pressButton("Sun, Feb 28");
 		await pressButton("Close on Sun, Feb 28");
 
-		await expectClosedDates(["2027-02-28"]);
+		await waitForClosedDates(["2027-02-28"]);
 	});
 
 	test("reopens a closed date", async () => {
@@ -111,7 +114,7 @@ describe("closed dates", () => {
 		await pressButton("Sat, Jan 16, Closed");
 		await pressButton("Reopen on Sat, Jan 16");
 
-		await expectClosedDates([]);
+		await waitForClosedDates([]);
 	});
 
 	test("warns that reservations stand before it closes their date", async () => {
@@ -122,7 +125,7 @@ describe("closed dates", () => {
 		await screen.findByText("1 reservation stands");
 		await pressButton("Close anyway");
 
-		await expectClosedDates([FRIDAY]);
+		await waitForClosedDates([FRIDAY]);
 	});
 
 	test("cancels a reservation on a closed date with the closure as its reason", async () => {
@@ -135,7 +138,9 @@ describe("closed dates", () => {
 		await pressButton("Cancel 이서준's reservation");
 		await pressButton("Cancel reservation");
 
-		await app.expectRecord(`reservations/${id}`, { cancelReason: "barClosed" });
+		await app.waitForRecord(`reservations/${id}`, {
+			cancelReason: "barClosed",
+		});
 	});
 });
 

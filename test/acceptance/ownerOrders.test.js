@@ -14,7 +14,6 @@ let session;
 let highball;
 
 beforeEach(async () => {
-	notificationAsync.mockClear();
 	session = await app.seedTableOf("박지우", "3");
 	highball = await app.seedMenuItem(app.bar);
 });
@@ -38,7 +37,7 @@ describe("queue", () => {
 		await pressButton("Done");
 
 		await screen.findByText("All caught up");
-		await app.expectRecord(`serviceCalls/${call.id}`, { status: "done" });
+		await app.waitForRecord(`serviceCalls/${call.id}`, { status: "done" });
 	});
 
 	test("lists help, then other calls, then orders, each oldest first", async () => {
@@ -57,7 +56,8 @@ describe("queue", () => {
 
 	test("marks the elapsed time as urgent after five minutes", async () => {
 		await seedOrderAt("20:10");
-		await app.launchTabAt("OwnerOrders", "20:12");
+		await app.launchTabAt("OwnerOrders", "20:10");
+		await app.setNow(getFridayTime("20:12"));
 		expect(await screen.findByText("2 min ago")).not.toHaveStyle({
 			color: LIGHT_COLORS.error,
 		});
@@ -76,7 +76,7 @@ describe("queue", () => {
 		await pressButton("Served");
 
 		await screen.findByText("All caught up");
-		await app.expectRecord(`orders/${order.id}`, {
+		await app.waitForRecord(`orders/${order.id}`, {
 			servedAt: expect.anything(),
 		});
 	});
@@ -128,7 +128,7 @@ describe("refunds", () => {
 		await pressButton("Refund ₩9,000");
 
 		await screen.findByText("All caught up");
-		await app.expectRecord(`orders/${order.id}`, { status: "refunded" });
+		await app.waitForRecord(`orders/${order.id}`, { status: "refunded" });
 	});
 
 	test("shows the order as refunding while the gateway does not answer", async () => {

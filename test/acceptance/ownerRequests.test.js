@@ -1,5 +1,10 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { pressBottomTab, pressButton } from "../support/interactions";
+import { screen, waitFor } from "@testing-library/react-native";
+import {
+	pressBottomTab,
+	pressButton,
+	setSwitch,
+	waitForTextRemoval,
+} from "../support/interactions";
 import { setUpOwnerApp } from "../support/ownerApp";
 import { getFridayTime } from "../support/time";
 
@@ -29,7 +34,7 @@ describe("owner role", () => {
 			userId: app.owner.id,
 		});
 
-		await waitFor(() => expect(app.getRoute().name).toBe("Home"));
+		await app.waitForRoute("Home");
 	});
 
 	test("switches to guest mode and back", async () => {
@@ -51,7 +56,7 @@ describe("requests", () => {
 		await pressButton("Confirm");
 
 		await screen.findByText("No requests to answer");
-		await app.expectRecord(`reservations/${reservation.id}`, {
+		await app.waitForRecord(`reservations/${reservation.id}`, {
 			status: "confirmed",
 		});
 	});
@@ -63,15 +68,24 @@ describe("requests", () => {
 		await pressButton("Reject");
 		await pressButton("Reject request");
 
-		await app.expectRecord(`reservations/${reservation.id}`, {
+		await app.waitForRecord(`reservations/${reservation.id}`, {
 			status: "rejected",
 		});
 	});
 
 	test("counts down to the confirmation deadline", async () => {
 		await app.seedReservationOf("이서준", "20:00");
-		await app.launchTabAt("OwnerRequests", "17:20:01");
-		await screen.findByText(/^[89]:\d\d left$/);
+		await app.launchTabAt("OwnerRequests", "17:00");
+
+		await app.setNow(getFridayTime("17:20:01"));
+
+		expect(await screen.findByText(/^9:\d\d left$/)).toBeOnTheScreen();
+	});
+
+	test("ends the countdown at the deadline", async () => {
+		await app.seedReservationOf("이서준", "20:00");
+		await app.launchTabAt("OwnerRequests", "17:00");
+		await screen.findByText(/ left$/);
 
 		await app.setNow(getFridayTime("17:30"));
 
@@ -110,9 +124,7 @@ describe("requests", () => {
 			reservationId: id,
 		});
 
-		await waitFor(() =>
-			expect(screen.queryByText("Reject this request?")).not.toBeOnTheScreen(),
-		);
+		await waitForTextRemoval("Reject this request?");
 	});
 
 	test("confirms on a second tap after the first failed offline", async () => {
@@ -126,7 +138,7 @@ describe("requests", () => {
 
 		await pressButton("Confirm");
 
-		await app.expectRecord(`reservations/${reservation.id}`, {
+		await app.waitForRecord(`reservations/${reservation.id}`, {
 			status: "confirmed",
 		});
 	});
@@ -134,11 +146,7 @@ describe("requests", () => {
 	test("makes the server refuse requests while the switch is off", async () => {
 		await app.launchTabAt("OwnerRequests", "17:00");
 
-		fireEvent(
-			await screen.findByLabelText("Accept requests"),
-			"valueChange",
-			false,
-		);
+		await setSwitch("Accept requests", false);
 
 		await screen.findByText("Requests are paused");
 		await expect(app.requestSeat("20:00")).rejects.toThrow("REQUESTS_PAUSED");
@@ -158,7 +166,7 @@ describe("cancellation requests", () => {
 	test("cancels the reservation on Accept", async () => {
 		await pressButton("Accept");
 
-		await app.expectRecord(`reservations/${reservation.id}`, {
+		await app.waitForRecord(`reservations/${reservation.id}`, {
 			status: "cancelled",
 		});
 	});
@@ -176,7 +184,7 @@ describe("cancellation requests", () => {
 		await pressButton("Reject request");
 
 		await screen.findByText("No requests to answer");
-		await app.expectRecord(`reservations/${reservation.id}`, {
+		await app.waitForRecord(`reservations/${reservation.id}`, {
 			status: "cancelRequested",
 			cancelRejectedAt: expect.anything(),
 		});

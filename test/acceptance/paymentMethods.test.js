@@ -1,13 +1,12 @@
-import { randomUUID } from "node:crypto";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { screen, waitFor } from "@testing-library/react-native";
 import {
 	ACCEPTED_CARD_NUMBER,
 	DECLINED_CARD_NUMBER,
 } from "../../dev/fakes/fakePaymentGateway";
-import { buildGatewayToken, buildPaymentMethod } from "../../dev/seed/builders";
 import { setUpApp } from "../support/app";
-import { pressButton, typeText } from "../support/interactions";
+import { findButton, pressButton, typeText } from "../support/interactions";
+import { seedExtraCard } from "../support/recordSeeds";
 
 const app = setUpApp();
 
@@ -30,15 +29,7 @@ const addFirstCard = async (card) => {
 /** Shows the guest's default Visa 4242 and one more card for each of `extraLast4s`. */
 const openSavedCards = async (extraLast4s) => {
 	const guest = await app.seedGuest();
-	for (const last4 of extraLast4s) {
-		const card = buildPaymentMethod(guest, {
-			id: randomUUID(),
-			last4,
-			isDefault: false,
-		});
-		await app.seedRecord("paymentMethods", card);
-		await app.seedRecord("gatewayTokens", buildGatewayToken(card));
-	}
+	for (const last4 of extraLast4s) await seedExtraCard(app, guest, { last4 });
 	await app.launchAs(guest, "PaymentMethods");
 	return guest;
 };
@@ -92,15 +83,22 @@ test.each([
 	expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
 });
 
-test("says why a card is required, and returns to Bar detail once it is added", async () => {
+test("says why a card is required", async () => {
+	await app.launchAs(await app.seedUser(), "PaymentMethods", {
+		isRequired: true,
+	});
+
+	expect(await screen.findByText("You need a card to book")).toBeOnTheScreen();
+});
+
+test("returns to Bar detail once the required card is added", async () => {
 	const bar = await app.seedBar();
 	await app.launchAs(await app.seedUser(), "BarDetail", { barId: bar.id });
 	app.navigateTo("PaymentMethods", { isRequired: true });
-	await screen.findByText("You need a card to book");
 
 	await submitCard();
 
-	await waitFor(() => expect(app.getRoute().name).toBe("BarDetail"));
+	await app.waitForRoute("BarDetail");
 });
 
 test("makes another card the default", async () => {
@@ -134,7 +132,5 @@ test("says why the last card cannot be removed during a reservation", async () =
 test("names the limit at five cards", async () => {
 	await openSavedCards(["0001", "0002", "0003", "0004"]);
 
-	expect(
-		await screen.findByRole("button", { name: "You can save up to 5 cards." }),
-	).toBeDisabled();
+	expect(await findButton("You can save up to 5 cards.")).toBeDisabled();
 });

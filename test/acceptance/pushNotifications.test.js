@@ -1,7 +1,9 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { Linking } from "react-native";
 import { setUpApp } from "../support/app";
+import { sendReservationRequest } from "../support/guestRequest";
 import {
+	findButton,
 	pressButton,
 	pressControl,
 	swipeSlider,
@@ -11,6 +13,7 @@ import {
 	waitForPushMessage,
 	waitForPushToken,
 } from "../support/pushMessages";
+import { requestSeat } from "../support/recordSeeds";
 import { getFridayTime } from "../support/time";
 
 const app = setUpApp();
@@ -114,27 +117,22 @@ describe("a tap on a push", () => {
 
 		await app.launchAs(owner);
 
-		await waitFor(() => expect(app.getRoute().name).toBe("OwnerOrders"));
+		await app.waitForRoute("OwnerOrders");
 	});
 
 	test("returns an owner from guest mode to the request inbox", async () => {
 		await app.launchAs(owner);
 		await waitForPushToken(app);
 		await tapPushMessage(app, { payload: { type: "suspended", params: {} } });
-		await waitFor(() => expect(app.getRoute().name).toBe("MyPage"));
-		await app.callAs(guest, "requestReservation", {
-			reservationId: "new-request",
-			barId: bar.id,
-			startAtMs: getFridayTime("20:00").getTime(),
-			partySize: 1,
-		});
+		await app.waitForRoute("MyPage");
+		await requestSeat(app, guest, bar, getFridayTime("20:00"));
 
 		await tapPushMessage(
 			app,
 			await waitForPushMessage(app, "New reservation request"),
 		);
 
-		await waitFor(() => expect(app.getRoute().name).toBe("OwnerRequests"));
+		await app.waitForRoute("OwnerRequests");
 	});
 });
 
@@ -158,9 +156,8 @@ describe("when push fails", () => {
 		await app.launchAs(guest, "BarDetail", { barId: bar.id });
 		await pressControl("radio", "20:00");
 
-		await swipeSlider();
+		await sendReservationRequest(app);
 
-		await screen.findByText("The bar answers by 17:30");
 		expect(screen.queryByText(/Something went wrong/)).not.toBeOnTheScreen();
 	});
 });
@@ -184,9 +181,7 @@ describe("Notifications", () => {
 
 		await pressButton("Back");
 
-		expect(
-			await screen.findByRole("button", { name: "Notifications" }),
-		).toBeOnTheScreen();
+		expect(await findButton("Notifications")).toBeOnTheScreen();
 	});
 
 	test("opens the same screen as the push", async () => {

@@ -1,15 +1,13 @@
-import { addMinutes, DAY_MINUTES } from "@hanjari/functions/domain/seoulTime";
 import { screen } from "@testing-library/react-native";
 import { Linking } from "react-native";
 import { createPositionNear } from "../../dev/fakes/fakeDevice";
+import { addMinutes, DAY_MINUTES } from "../../functions/domain/seoulTime";
 import { LocationStatus } from "../../src/utils/locationStatus";
 import { setUpApp } from "../support/app";
-import {
-	pressButton,
-	pressControl,
-	swipeSlider,
-} from "../support/interactions";
+import { sendReservationRequest } from "../support/guestRequest";
+import { findButton, pressButton, pressControl } from "../support/interactions";
 import { waitForPushMessage, waitForPushToken } from "../support/pushMessages";
+import { requestSeat } from "../support/recordSeeds";
 import { getFridayTime, getSaturdayTime } from "../support/time";
 
 const app = setUpApp();
@@ -47,8 +45,7 @@ test("acceptance check 4: an unanswered request expires after 30 minutes, with a
 	await app.launchAs(guest, "BarDetail", { barId: bar.id });
 	await waitForPushToken(app);
 	await pressControl("radio", "20:00");
-	await swipeSlider();
-	await screen.findByText("The bar answers by 17:30");
+	await sendReservationRequest(app);
 	const [{ id, requestedAt }] = await app.listRecords("reservations");
 
 	await runSweepsAt(addMinutes(requestedAt, 30));
@@ -74,7 +71,7 @@ describe("cancellation", () => {
 	test("acceptance check 6: only Request cancellation is shown 20 minutes ahead", async () => {
 		await openReservationAt("19:40");
 
-		await screen.findByRole("button", { name: "Request cancellation" });
+		await findButton("Request cancellation");
 		expect(
 			screen.queryByRole("button", { name: "Cancel" }),
 		).not.toBeOnTheScreen();
@@ -127,25 +124,19 @@ describe("a third no-show", () => {
 		});
 	});
 
-	test("acceptance check 7: gets a new request refused by the app and the server", async () => {
+	test("acceptance check 7: disables a new request in the app", async () => {
 		await pressButton("Book again");
 		await pressControl("radio", "23:00");
 
 		expect(
-			await screen.findByRole("button", {
-				name: "Suspended until Fri, Jan 22, 20:30",
-			}),
+			await findButton("Suspended until Fri, Jan 22, 20:30"),
 		).toBeDisabled();
+	});
+
+	test("acceptance check 7: makes the server refuse a new request", async () => {
 		await expect(
-			app.callAs(guest, "requestReservation", {
-				reservationId: "after-suspension",
-				barId: bar.id,
-				startAtMs: getSaturdayTime("20:00").getTime(),
-				partySize: 1,
-			}),
-		).rejects.toMatchObject({
-			message: expect.stringContaining("ACCOUNT_SUSPENDED"),
-		});
+			requestSeat(app, guest, bar, getSaturdayTime("20:00")),
+		).rejects.toThrow("ACCOUNT_SUSPENDED");
 	});
 });
 
@@ -175,15 +166,18 @@ describe("check-in", () => {
 		).toBeOnTheScreen();
 	});
 
-	test("is too early 20 minutes ahead, and reads no precise position", async () => {
+	test("is too early 20 minutes ahead", async () => {
+		await openReservationAt("19:40");
+
+		expect(await findButton("Check-in from 19:45")).toBeDisabled();
+	});
+
+	test("reads no precise position while it is too early", async () => {
 		const getPosition = jest.spyOn(app.services.location, "getPosition");
 
 		await openReservationAt("19:40");
 
 		await screen.findByText("It's too early to check in");
-		expect(
-			screen.getByRole("button", { name: "Check-in from 19:45" }),
-		).toBeDisabled();
 		expect(getPosition).not.toHaveBeenCalledWith(
 			expect.objectContaining({ isPrecise: true }),
 		);
@@ -225,7 +219,6 @@ describe("check-in", () => {
 	])(
 		"links to Settings for the location status %s",
 		async (status, expectedTitle) => {
-			Linking.openSettings.mockClear();
 			app.services.location.setStatus(status);
 			await openReservationAt("19:50");
 			await screen.findByText(expectedTitle);
@@ -287,9 +280,7 @@ describe("with the device's clock 20 minutes wrong", () => {
 
 			await openReservationAt(serverTime);
 
-			expect(
-				await screen.findByRole("button", { name: expectedAction }),
-			).toBeEnabled();
+			expect(await findButton(expectedAction)).toBeEnabled();
 		},
 	);
 });

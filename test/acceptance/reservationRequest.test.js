@@ -1,10 +1,13 @@
-import { screen, waitFor, within } from "@testing-library/react-native";
+import { screen, within } from "@testing-library/react-native";
 import { disableNetwork } from "firebase/firestore";
 import { setUpApp } from "../support/app";
+import { sendReservationRequest } from "../support/guestRequest";
 import {
+	findButton,
 	pressButton,
 	pressControl,
 	swipeSlider,
+	waitForTextRemoval,
 } from "../support/interactions";
 import {
 	tapPushMessage,
@@ -32,8 +35,7 @@ const openBarAtStartTime = (guest, bar) =>
 const seedOtherReservation = async (bar) =>
 	app.seedReservation(await app.seedGuest(), bar, { status: "confirmed" });
 
-const findDisabledButton = (name) =>
-	screen.findByRole("button", { name, disabled: true });
+const findDisabledButton = (name) => findButton(name, { disabled: true });
 
 describe("a request", () => {
 	test("carries the chosen date, time and party size", async () => {
@@ -43,9 +45,8 @@ describe("a request", () => {
 		await pressControl("radio", "21:30");
 		await pressControl("radio", "For 2");
 
-		await swipeSlider();
+		await sendReservationRequest(app);
 
-		await screen.findByText("The bar answers by 17:30");
 		expect(await app.listRecords("reservations")).toMatchObject([
 			{
 				status: "requested",
@@ -91,9 +92,7 @@ describe("a request", () => {
 		await swipeSlider();
 
 		await screen.findByText("That time just filled up. Try another.");
-		expect(
-			await screen.findByRole("button", { name: "Swipe to Request" }),
-		).toBeEnabled();
+		expect(await findButton("Swipe to Request")).toBeEnabled();
 	});
 });
 
@@ -267,9 +266,7 @@ describe("a seat alert", () => {
 
 		await app.setNow(START_AT);
 
-		await waitFor(() =>
-			expect(screen.queryByText("느린밤")).not.toBeOnTheScreen(),
-		);
+		await waitForTextRemoval("느린밤");
 		expect(screen.getByText("바 모퉁이")).toBeOnTheScreen();
 	});
 });

@@ -1,12 +1,16 @@
-import { addMinutes, DAY_MINUTES } from "@hanjari/functions/domain/seoulTime";
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { range } from "es-toolkit";
+import { addMinutes, DAY_MINUTES } from "../../functions/domain/seoulTime";
 import { setUpApp } from "../support/app";
 import {
+	findButton,
 	pressBottomTab,
 	pressButton,
 	pressControl,
+	scrollToListEnd,
+	waitForRowCount,
 } from "../support/interactions";
+import { seedReview } from "../support/recordSeeds";
 import { getFridayTime } from "../support/time";
 
 const app = setUpApp();
@@ -19,9 +23,11 @@ beforeEach(async () => {
 });
 
 const openReservation = async (fields) => {
-	const { id } = await app.seedReservation(guest, bar, fields);
-	await app.launchAs(guest, "ReservationDetail", { reservationId: id });
-	return id;
+	const reservation = await app.seedReservation(guest, bar, fields);
+	await app.launchAs(guest, "ReservationDetail", {
+		reservationId: reservation.id,
+	});
+	return reservation;
 };
 
 describe("Reservation detail", () => {
@@ -52,9 +58,7 @@ describe("Reservation detail", () => {
 			await openReservation(fields);
 
 			await screen.findByRole("heading", { name: expectedHeadline });
-			expect(
-				await screen.findByRole("button", { name: expectedAction }),
-			).toBeOnTheScreen();
+			expect(await findButton(expectedAction)).toBeOnTheScreen();
 		},
 	);
 
@@ -65,7 +69,7 @@ describe("Reservation detail", () => {
 		"offers no action for a %s reservation between its deadline and the sweep",
 		async (status, deadline, expectedHeadline) => {
 			await openReservation({ status });
-			await screen.findByRole("button", { name: "Cancel" });
+			await findButton("Cancel");
 
 			await app.setNow(deadline);
 
@@ -77,20 +81,12 @@ describe("Reservation detail", () => {
 	);
 
 	test("shows the guest's review in place of the offer to write one", async () => {
-		const reservationId = await openReservation({ status: "completed" });
-		await screen.findByRole("button", { name: /Write a review/ });
+		const reservation = await openReservation({ status: "completed" });
+		await findButton(/Write a review/);
 
-		await app.seedRecord("reviews", {
-			id: reservationId,
-			reservationId,
-			userId: guest.id,
-			barId: bar.id,
-			rating: 5,
-			text: "혼자 앉기 편한 카운터였어요.",
-			createdAt: getFridayTime("22:00"),
-		});
+		const review = await seedReview(app, reservation);
 
-		await screen.findByText("혼자 앉기 편한 카운터였어요.");
+		await screen.findByText(review.text);
 		expect(
 			screen.queryByRole("button", { name: /Write a review/ }),
 		).not.toBeOnTheScreen();
@@ -137,12 +133,11 @@ describe("Reservations", () => {
 		);
 		await app.launchAs(guest, "GuestTabs", { screen: "Reservations" });
 		await pressControl("tab", "Past");
-		const getList = () => screen.getByTestId("reservation-list");
-		await waitFor(() => expect(getList().props.data).toHaveLength(20));
+		await waitForRowCount("reservation-list", 20);
 
-		fireEvent(getList(), "endReached");
+		scrollToListEnd("reservation-list");
 
-		await waitFor(() => expect(getList().props.data).toHaveLength(23));
+		await waitForRowCount("reservation-list", 23);
 	});
 
 	test.each([
@@ -154,7 +149,7 @@ describe("Reservations", () => {
 			await app.seedReservation(guest, bar, { status });
 			await app.launchAs(guest, "GuestTabs", { screen: "Reservations" });
 			await pressControl("tab", tabName);
-			await screen.findByRole("button", { name: rowName });
+			await findButton(rowName);
 			await app.quitApp();
 			app.services.network.setOnline(false);
 

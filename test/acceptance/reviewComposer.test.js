@@ -3,6 +3,7 @@ import { disableNetwork } from "firebase/firestore";
 import { setUpApp } from "../support/app";
 import { waitForPointsBalance } from "../support/guestTable";
 import { pressButton, typeText } from "../support/interactions";
+import { seedReview } from "../support/recordSeeds";
 
 const REVIEW_TEXT = "조용해서 혼자 마시기 좋았어요.";
 const REFUSAL_MESSAGE = "You've already reviewed this visit.";
@@ -29,35 +30,35 @@ const submitReview = async ({ rating = 4, text = REVIEW_TEXT } = {}) => {
 	await pressButton("Submit and earn 100P");
 };
 
-test("acceptance check 11: a review earns 100 points, and a second one is refused", async () => {
-	const { guest, reservation } = await openComposer();
+test("acceptance check 11: a review earns 100 points", async () => {
+	const { guest } = await openComposer();
 
 	await submitReview();
-	await pressButton("Done");
-	await waitForPointsBalance(app, guest, 100);
-	app.navigateTo("ReviewComposer", { reservationId: reservation.id });
 
-	expect(await screen.findByText(REFUSAL_MESSAGE)).toBeOnTheScreen();
-	expect(screen.queryByText("Submit and earn 100P")).toBeNull();
+	await waitForPointsBalance(app, guest, 100);
 	expect(await app.listRecords("reviews")).toMatchObject([
 		{ rating: 4, text: REVIEW_TEXT },
 	]);
 });
 
-test("refuses a submission when another phone has just reviewed the visit", async () => {
+test("acceptance check 11: a second review of the same visit is refused", async () => {
 	const { guest, reservation } = await openComposer();
+	await submitReview();
+	await pressButton("Done");
+	await waitForPointsBalance(app, guest, 100);
+
+	app.navigateTo("ReviewComposer", { reservationId: reservation.id });
+
+	expect(await screen.findByText(REFUSAL_MESSAGE)).toBeOnTheScreen();
+	expect(screen.queryByText("Submit and earn 100P")).not.toBeOnTheScreen();
+});
+
+test("refuses a submission when another phone has just reviewed the visit", async () => {
+	const { reservation } = await openComposer();
 	await screen.findByLabelText("Rating");
 	// Listeners stop, so the form stays; a transaction still reaches the server.
 	await disableNetwork(app.services.firestore);
-	await app.seedRecord("reviews", {
-		id: reservation.id,
-		reservationId: reservation.id,
-		userId: guest.id,
-		barId: reservation.barId,
-		rating: 2,
-		text: REVIEW_TEXT,
-		createdAt: reservation.endedAt,
-	});
+	await seedReview(app, reservation, { rating: 2 });
 
 	await submitReview({ rating: 5 });
 

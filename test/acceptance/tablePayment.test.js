@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { sortBy } from "es-toolkit";
 import { GatewayMode } from "../../dev/fakes/fakePaymentGateway";
 import { setUpApp } from "../support/app";
@@ -7,25 +7,30 @@ import {
 	openGuestTable,
 	waitForPointsBalance,
 } from "../support/guestTable";
-import { pressButton, swipeSlider } from "../support/interactions";
+import {
+	findButton,
+	pressButton,
+	setSwitch,
+	swipeSlider,
+} from "../support/interactions";
 import { getFridayTime } from "../support/time";
 
 const PAID_MESSAGE = "Paid. Your order is on its way.";
 const EMPTY_CART_LABEL = "Choose from the menu";
 
 const app = setUpApp();
-const sendRequest = globalThis.fetch;
+const originalFetch = globalThis.fetch;
 
 afterEach(() => {
-	globalThis.fetch = sendRequest;
+	globalThis.fetch = originalFetch;
 });
 
 /** `handleRequest(deliverRequest, payload)` answers the next payOrder call. */
 const interceptNextPayment = (handleRequest) => {
 	globalThis.fetch = (url, options) => {
-		const deliverRequest = () => sendRequest(url, options);
+		const deliverRequest = () => originalFetch(url, options);
 		if (!String(url).endsWith("/payOrder")) return deliverRequest();
-		globalThis.fetch = sendRequest;
+		globalThis.fetch = originalFetch;
 		return handleRequest(deliverRequest, JSON.parse(options.body).data);
 	};
 };
@@ -52,8 +57,7 @@ const addToCart = async (itemName, expectedTotal) => {
 	await screen.findByText(`Swipe to pay ${expectedTotal}`);
 };
 
-const enablePoints = async () =>
-	fireEvent(await screen.findByRole("switch"), "valueChange", true);
+const enablePoints = () => setSwitch(/^Use [\d,]+P$/, true);
 
 const listOrders = async () =>
 	sortBy(await app.listRecords("orders"), ["orderNumber"]);
@@ -88,7 +92,7 @@ test("acceptance check 10: spends 250 points on ₩10,000, charges ₩9,750 and 
 test("offers no points toggle at a balance of 99", async () => {
 	await openGuestTable(app, { pointsBalance: 99 });
 
-	expect(screen.queryByRole("switch")).toBeNull();
+	expect(screen.queryByRole("switch")).not.toBeOnTheScreen();
 });
 
 test("charges no card when points cover the order", async () => {
@@ -151,7 +155,7 @@ describe("while the gateway is unreachable", () => {
 	test("shows the pending order and leaves nothing to swipe again", () => {
 		expect(screen.getByText("Checking your payment")).toBeOnTheScreen();
 		expect(screen.getByText(EMPTY_CART_LABEL)).toBeOnTheScreen();
-		expect(screen.queryByText("Same again")).toBeNull();
+		expect(screen.queryByText("Same again")).not.toBeOnTheScreen();
 	});
 
 	test("offers Retry once reconciliation finds no charge", async () => {
@@ -160,7 +164,7 @@ describe("while the gateway is unreachable", () => {
 
 		await app.runSweeps();
 
-		expect(await screen.findByRole("button", { name: "Retry" })).toBeEnabled();
+		expect(await findButton("Retry")).toBeEnabled();
 	});
 });
 
@@ -261,20 +265,26 @@ test("allows no second swipe after leaving and reopening the table mid-payment",
 	await pressButton("Back");
 	app.navigateTo("TableSession", { reservationId: session.id });
 
-	expect(await screen.findByRole("button", { name: "Paying" })).toBeDisabled();
+	expect(await findButton("Paying")).toBeDisabled();
 	resumeRequest();
 	await screen.findByText(EMPTY_CART_LABEL);
 	expect(await listOrders()).toMatchObject([{ status: "paid" }]);
 });
 
-test("disables the swipe and keeps the cart while offline", async () => {
-	await openGuestTable(app);
-	await addToCart("Highball", "₩10,000");
+describe("while offline", () => {
+	beforeEach(async () => {
+		await openGuestTable(app);
+		await addToCart("Highball", "₩10,000");
+		app.setOnline(false);
+	});
 
-	app.setOnline(false);
+	test("disables the swipe", async () => {
+		expect(await findButton("You're offline")).toBeDisabled();
+	});
 
-	expect(
-		await screen.findByRole("button", { name: "You're offline" }),
-	).toBeDisabled();
-	expect(screen.getByLabelText(/1 in cart, ₩10,000/)).toBeOnTheScreen();
+	test("keeps the cart", async () => {
+		await findButton("You're offline");
+
+		expect(screen.getByLabelText(/1 in cart, ₩10,000/)).toBeOnTheScreen();
+	});
 });

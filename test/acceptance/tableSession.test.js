@@ -12,12 +12,15 @@ import {
 	openGuestTable,
 	seedSeatedGuest,
 } from "../support/guestTable";
-import { pressButton, swipeSlider, typeText } from "../support/interactions";
+import {
+	findButton,
+	pressButton,
+	swipeSlider,
+	typeText,
+} from "../support/interactions";
 import { getFridayTime } from "../support/time";
 
 const app = setUpApp();
-
-const findButton = (name) => screen.findByRole("button", { name });
 
 const findBudgetMeter = () => waitFor(() => screen.UNSAFE_getByType(Meter));
 
@@ -69,10 +72,7 @@ describe("service calls", () => {
 		fireEvent.press(button);
 		fireEvent.press(button);
 
-		await screen.findByRole("button", {
-			name: "Cutlery requested",
-			busy: false,
-		});
+		await findButton("Cutlery requested", { busy: false });
 		expect(await app.listRecords("serviceCalls")).toHaveLength(1);
 	});
 
@@ -108,7 +108,7 @@ describe("menu and cart", () => {
 		await pressButton("Small plates");
 
 		expect(screen.getByText("Skewers")).toBeOnTheScreen();
-		expect(screen.queryByText("Highball")).toBeNull();
+		expect(screen.queryByText("Highball")).not.toBeOnTheScreen();
 	});
 
 	test("a sold-out item cannot be added", async () => {
@@ -117,7 +117,7 @@ describe("menu and cart", () => {
 		await app.updateRecord(`menuItems/${highball.id}`, { available: false });
 
 		await screen.findByText("Sold out");
-		expect(screen.queryByLabelText("Add Highball")).toBeNull();
+		expect(screen.queryByLabelText("Add Highball")).not.toBeOnTheScreen();
 	});
 
 	test("the cart and its note survive a restart", async () => {
@@ -242,7 +242,7 @@ describe("closing", () => {
 		});
 
 		expect(await findButton("Write a review, earn 100P")).toBeEnabled();
-		expect(screen.queryByTestId("swipe-track")).toBeNull();
+		expect(screen.queryByTestId("swipe-track")).not.toBeOnTheScreen();
 	});
 });
 

@@ -61,10 +61,8 @@ const forbidConsoleWarnings = () => {
 	afterEach(() => expect(messages).toEqual([]));
 };
 
-const waitForClockOffset = () =>
-	waitFor(() =>
-		expect(queryClient.isFetching({ queryKey: ["clockOffset"] })).toBe(0),
-	);
+const waitForQueries = (filters) =>
+	waitFor(() => expect(queryClient.isFetching(filters)).toBe(0));
 
 /**
  * Drives the real app tree against the emulators. Each test gets an empty
@@ -92,12 +90,19 @@ export const setUpApp = () => {
 					"GuestTabs",
 				),
 			);
-			await waitForClockOffset();
+			await waitForQueries({ queryKey: ["clockOffset"] });
 			if (routeName) app.navigateTo(routeName, params);
 		},
 		navigateTo: (routeName, params) =>
 			act(() => navigationRef.navigate(routeName, params)),
 		getRoute: () => navigationRef.getCurrentRoute(),
+		waitForRoute: (expectedName) =>
+			waitFor(() => expect(app.getRoute().name).toBe(expectedName)),
+		waitForRecord: (path, expectedFields) =>
+			waitFor(async () =>
+				expect(await backend.getRecord(path)).toMatchObject(expectedFields),
+			),
+		waitForQueries,
 		/** Moves the server's clock; a running app follows, as on a return from the background. */
 		setNow: async (instant) => {
 			await backend.setServerNow(instant);
@@ -112,9 +117,9 @@ export const setUpApp = () => {
 	beforeEach(async () => {
 		// Updates arrive from real listeners and timers, which act() cannot wrap.
 		globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+		jest.clearAllMocks();
 		jest
 			.spyOn(ActionSheetIOS, "showActionSheetWithOptions")
-			.mockReset()
 			.mockImplementation(() => {});
 		await Promise.all([backend.resetBackend(), AsyncStorage.clear()]);
 		app.chooseAccount = jest.fn(async () => ({

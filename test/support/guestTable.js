@@ -1,4 +1,4 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { MenuCategory } from "../../functions/domain/enums";
 import { getFridayTime } from "./time";
 
@@ -34,7 +34,4 @@ export const openGuestTable = async (app, guestFields) => {
 };
 
 export const waitForPointsBalance = (app, guest, expectedBalance) =>
-	waitFor(async () => {
-		const { pointsBalance } = await app.getRecord(`users/${guest.id}`);
-		expect(pointsBalance).toBe(expectedBalance);
-	});
+	app.waitForRecord(`users/${guest.id}`, { pointsBalance: expectedBalance });

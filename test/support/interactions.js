@@ -22,6 +22,27 @@ export const pressBottomTab = (name) => pressControl(/button|tab/, name);
 export const typeText = async (label, text) =>
 	fireEvent.changeText(await screen.findByLabelText(label), text);
 
+export const setSwitch = async (label, isOn) =>
+	fireEvent(await screen.findByLabelText(label), "valueChange", isOn);
+
+/** `state` holds the expected accessibility state, such as `{ disabled: true }`. */
+export const findButton = (name, state) =>
+	screen.findByRole("button", { name, ...state });
+
+export const waitForTextRemoval = (text) =>
+	waitFor(() => expect(screen.queryByText(text)).not.toBeOnTheScreen());
+
+/** Counts the list's data, since a virtualized list renders only part of it. */
+export const waitForRowCount = (listTestId, expectedCount) =>
+	waitFor(() =>
+		expect(screen.getByTestId(listTestId).props.data).toHaveLength(
+			expectedCount,
+		),
+	);
+
+export const scrollToListEnd = (listTestId) =>
+	fireEvent(screen.getByTestId(listTestId), "endReached");
+
 /** Chooses from the sheet of useOptionSheet, which is native on iOS. */
 export const chooseOption = async (label) => {
 	if (Platform.OS === "android") return pressButton(label);

@@ -1,4 +1,3 @@
-import { waitFor } from "@testing-library/react-native";
 import { setUpApp } from "./app";
 import { seedOwnedBar } from "./ownerSeeds";
 import { getFridayTime } from "./time";
@@ -19,9 +18,5 @@ export const setUpOwnerApp = () => {
 	return Object.assign(app, {
 		launchRouteAt,
 		launchTabAt: (screen, time) => launchRouteAt("OwnerTabs", time, { screen }),
-		expectRecord: (path, expectedFields) =>
-			waitFor(async () =>
-				expect(await app.getRecord(path)).toMatchObject(expectedFields),
-			),
 	});
 };

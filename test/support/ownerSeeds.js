@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { pick } from "es-toolkit";
 import { buildOrderLine } from "../../dev/seed/builders.js";
 import { ServiceCallStatus } from "../../functions/domain/enums.js";
+import { requestSeat } from "./recordSeeds.js";
 import { getFridayTime } from "./time.js";
 
 /** Writes a bar and its owner, and returns them with the seeds of that bar's Friday night. */
@@ -15,12 +16,7 @@ export const seedOwnedBar = async (backend, barFields) => {
 		owner: await backend.seedOwner(bar),
 		/** Sends a new guest's request for one seat through the server. */
 		requestSeat: async (time) =>
-			backend.callAs(await backend.seedGuest(), "requestReservation", {
-				reservationId: randomUUID(),
-				barId: bar.id,
-				startAtMs: getFridayTime(time).getTime(),
-				partySize: 1,
-			}),
+			requestSeat(backend, await backend.seedGuest(), bar, getFridayTime(time)),
 		seedReservationOf: async (guestName, time, fields) =>
 			backend.seedReservation(await seedGuest(guestName), bar, {
 				startAt: getFridayTime(time),
@@ -53,17 +49,6 @@ export const seedOwnedBar = async (backend, barFields) => {
 				barId: bar.id,
 				businessDate,
 				...counters,
-			}),
-		seedPublicReview: (fields) =>
-			seedRecord("publicReviews", {
-				id: randomUUID(),
-				barId: bar.id,
-				authorName: "김**",
-				rating: 5,
-				text: "혼자 가도 전혀 어색하지 않은 곳이에요. 하이볼이 맛있어요.",
-				reply: null,
-				createdAt: getFridayTime("12:00"),
-				...fields,
 			}),
 	};
 };
