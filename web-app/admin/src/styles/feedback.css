@@ -30,6 +30,11 @@
 	font-size: 12px;
 	font-weight: 600;
 	white-space: nowrap;
+
+	/* Its fill is the page's own colour. */
+	&[data-tone="neutral"] {
+		box-shadow: inset 0 0 0 1px var(--border);
+	}
 }
 
 .notice {

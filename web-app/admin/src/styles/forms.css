@@ -24,6 +24,18 @@ textarea {
 	}
 }
 
+/* The browser's own arrow ignores the padding and touches the border. */
+select {
+	padding-right: 32px;
+	appearance: none;
+	background: conic-gradient(
+			from -45deg at bottom,
+			currentColor 90deg,
+			transparent 0
+		)
+		right 12px center / 10px 5px no-repeat var(--surface);
+}
+
 textarea {
 	padding-block: 10px;
 	resize: vertical;

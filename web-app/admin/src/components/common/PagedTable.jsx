@@ -10,7 +10,7 @@ const PagedTable = ({ query, empty, ...tableProps }) => (
 				<Table rows={rows} isBusy={query.isPlaceholderData} {...tableProps} />
 			)}
 		</QueryContent>
-		{(query.data?.length > 0 || query.pageNumber > 1) && (
+		{(query.hasNextPage || query.pageNumber > 1) && (
 			<Pagination
 				pageNumber={query.pageNumber}
 				hasNextPage={query.hasNextPage}

@@ -5,9 +5,10 @@ import Badge from "../common/Badge.jsx";
 const TONE_BY_STATUS = {
 	[ReservationStatus.REQUESTED]: "warning",
 	[ReservationStatus.CANCEL_REQUESTED]: "warning",
-	[ReservationStatus.CONFIRMED]: "primary",
+	[ReservationStatus.CONFIRMED]: "success",
 	[ReservationStatus.CHECKED_IN]: "success",
 	[ReservationStatus.SEATED]: "success",
+	[ReservationStatus.COMPLETED]: "primary",
 	[ReservationStatus.NO_SHOW]: "error",
 };
 
