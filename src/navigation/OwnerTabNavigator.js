@@ -5,10 +5,8 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { renderScreenLayout } from "../components/common/ErrorBoundary";
 import OwnerTabIcon, { TAB_ICON_SIZE } from "../components/owner/OwnerTabIcon";
-import {
-	useNewTaskAlerts,
-	usePendingTasks,
-} from "../components/owner/usePendingTasks";
+import { useNewTaskAlerts } from "../components/owner/useNewTaskAlerts";
+import { usePendingTasks } from "../components/owner/usePendingTasks";
 import ArrivalsScreen from "../screens/owner/ArrivalsScreen";
 import HubScreen from "../screens/owner/HubScreen";
 import OrdersScreen from "../screens/owner/OrdersScreen";

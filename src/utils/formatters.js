@@ -50,9 +50,3 @@ export const formatElapsedTime = (instant, now) => {
 
 export const formatStationName = (station) =>
 	i18n.language === Language.KOREAN ? station.name : station.nameEn;
-
-/** Formats the time left as "12:05", stopping at "0:00". */
-export const formatCountdown = (remainingMs) => {
-	const secondCount = Math.max(0, Math.floor(remainingMs / 1000));
-	return `${Math.floor(secondCount / 60)}:${String(secondCount % 60).padStart(2, "0")}`;
-};

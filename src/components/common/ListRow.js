@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { SPACING } from "../../utils/styles/theme";
 import AppText from "./AppText";
+import Caption from "./Caption";
 import Icon from "./Icon";
 import Stack from "./Stack";
 import Touchable from "./Touchable";
@@ -23,11 +24,7 @@ const ListRow = ({
 			{icon ? <Icon name={icon} size={22} color={color} /> : leading}
 			<Stack isFlexible>
 				<AppText color={color}>{title}</AppText>
-				{Boolean(subtitle) && (
-					<AppText variant="caption" color="onSurfaceVariant">
-						{subtitle}
-					</AppText>
-				)}
+				{Boolean(subtitle) && <Caption>{subtitle}</Caption>}
 			</Stack>
 			{Boolean(value) && (
 				<AppText color="onSurfaceVariant" align="right" style={styles.value}>

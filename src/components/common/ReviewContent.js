@@ -3,6 +3,7 @@ import { StyleSheet } from "react-native";
 import { formatInstant } from "../../utils/formatters";
 import { RADIUS, SPACING, useStyles } from "../../utils/styles/theme";
 import AppText from "./AppText";
+import Caption from "./Caption";
 import RatingStars from "./RatingStars";
 import Row from "./Row";
 import Stack from "./Stack";
@@ -20,9 +21,7 @@ const ReviewContent = ({ review, title, action }) => {
 					</AppText>
 					<Row gap="sm" isWrapping>
 						<RatingStars rating={review.rating} />
-						<AppText variant="caption" color="onSurfaceVariant">
-							{formatInstant(review.createdAt, "fullDate")}
-						</AppText>
+						<Caption>{formatInstant(review.createdAt, "fullDate")}</Caption>
 					</Row>
 				</Stack>
 				{action}

@@ -42,7 +42,7 @@ const SwipeSlider = ({ label, pendingLabel, disabledReason, onComplete }) => {
 	const [isPending, setIsPending] = useState(false);
 	// State lags a render behind, so it alone would let a double activation through.
 	const isRunning = useRef(false);
-	const [travel, setTravel] = useState(0);
+	const [maxOffset, setMaxOffset] = useState(0);
 	const offset = useSharedValue(0);
 
 	const reason = useIsOnline() ? disabledReason : t("errors.OFFLINE");
@@ -54,7 +54,7 @@ const SwipeSlider = ({ label, pendingLabel, disabledReason, onComplete }) => {
 		if (isRunning.current) return;
 		isRunning.current = true;
 		setIsPending(true);
-		offset.set(withSpring(travel, SPRING));
+		offset.set(withSpring(maxOffset, SPRING));
 		impactAsync(ImpactFeedbackStyle.Medium);
 		try {
 			await onComplete();
@@ -71,9 +71,11 @@ const SwipeSlider = ({ label, pendingLabel, disabledReason, onComplete }) => {
 		.withTestId("swipe-gesture")
 		.enabled(isEnabled)
 		.activeOffsetX(4)
-		.onUpdate(({ translationX }) => offset.set(clamp(translationX, 0, travel)))
+		.onUpdate(({ translationX }) =>
+			offset.set(clamp(translationX, 0, maxOffset)),
+		)
 		.onEnd(({ translationX }, isSuccessful) => {
-			if (isSuccessful && translationX >= travel * COMPLETION_RATIO)
+			if (isSuccessful && translationX >= maxOffset * COMPLETION_RATIO)
 				scheduleOnRN(runAction);
 			else offset.set(withSpring(0, SPRING));
 		});
@@ -97,7 +99,7 @@ const SwipeSlider = ({ label, pendingLabel, disabledReason, onComplete }) => {
 			onAccessibilityAction={isEnabled ? runAction : undefined}
 			onAccessibilityTap={isEnabled ? runAction : undefined}
 			onLayout={({ nativeEvent }) =>
-				setTravel(nativeEvent.layout.width - TRACK_HEIGHT)
+				setMaxOffset(nativeEvent.layout.width - TRACK_HEIGHT)
 			}
 			style={[styles.track, isDimmed && styles.dimmedTrack]}
 		>

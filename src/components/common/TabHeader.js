@@ -1,6 +1,7 @@
 import { StyleSheet } from "react-native";
 import { SPACING } from "../../utils/styles/theme";
 import AppText from "./AppText";
+import Caption from "./Caption";
 import Row from "./Row";
 import Stack from "./Stack";
 
@@ -8,11 +9,7 @@ import Stack from "./Stack";
 const TabHeader = ({ overline, title, color, action }) => (
 	<Row gap="md" style={styles.header}>
 		<Stack isFlexible>
-			{Boolean(overline) && (
-				<AppText variant="caption" color="onSurfaceVariant" numberOfLines={1}>
-					{overline}
-				</AppText>
-			)}
+			{Boolean(overline) && <Caption numberOfLines={1}>{overline}</Caption>}
 			<AppText variant="headline" color={color} role="heading">
 				{title}
 			</AppText>

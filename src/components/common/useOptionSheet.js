@@ -5,7 +5,7 @@ import { RADIUS, TEXT_VARIANTS, useColors } from "../../utils/styles/theme";
 
 /**
  * Returns a function that opens the platform's action sheet. Each of its
- * `options` is `{ label, onSelect, isDestructive }`.
+ * `options` is `{ label, onSelect }`.
  */
 export const useOptionSheet = () => {
 	const { t } = useTranslation();
@@ -19,10 +19,6 @@ export const useOptionSheet = () => {
 				title,
 				options: [...options.map(({ label }) => label), t("common.close")],
 				cancelButtonIndex: options.length,
-				destructiveButtonIndex: options.flatMap(({ isDestructive }, index) =>
-					isDestructive ? [index] : [],
-				),
-				destructiveColor: colors.error,
 				tintColor: colors.onSurface,
 				textStyle: TEXT_VARIANTS.subtitle,
 				titleTextStyle: {

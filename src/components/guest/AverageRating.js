@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { formatNumber } from "../../utils/formatters";
 import AppText from "../common/AppText";
+import Caption from "../common/Caption";
 import Icon from "../common/Icon";
 import Row from "../common/Row";
 
@@ -27,13 +28,11 @@ const AverageRating = ({ bar, shouldShowCount = false }) => {
 				{rating}
 			</AppText>
 			{shouldShowCount && (
-				<AppText
-					variant="caption"
-					color="onSurfaceVariant"
+				<Caption
 					aria-label={t("barCard.reviewCount", { count: bar.reviewCount })}
 				>
 					{`(${formatNumber(bar.reviewCount)})`}
-				</AppText>
+				</Caption>
 			)}
 		</Row>
 	);

@@ -4,6 +4,7 @@ import { formatKrw } from "../../utils/formatters";
 import { RADIUS, SPACING, useStyles } from "../../utils/styles/theme";
 import AppText from "../common/AppText";
 import Badge from "../common/Badge";
+import Caption from "../common/Caption";
 import Illustration from "../common/Illustration";
 import Row from "../common/Row";
 import Stack from "../common/Stack";
@@ -26,9 +27,7 @@ const MenuItemRow = ({ menuItem, action }) => {
 				>
 					{name}
 				</AppText>
-				<AppText variant="caption" color="onSurfaceVariant">
-					{formatKrw(priceKrw)}
-				</AppText>
+				<Caption>{formatKrw(priceKrw)}</Caption>
 			</Stack>
 			{available ? action : <Badge label={t("common.soldOut")} />}
 		</Row>

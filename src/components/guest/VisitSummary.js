@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { formatVisit } from "../../utils/reservationText";
 import AppText from "../common/AppText";
 import BarPhoto from "../common/BarPhoto";
+import Caption from "../common/Caption";
 import Row from "../common/Row";
 import Stack from "../common/Stack";
 
@@ -17,9 +18,7 @@ const VisitSummary = ({ visit, photoSize, badge }) => {
 				<AppText variant="subtitle" numberOfLines={2}>
 					{visit.barName}
 				</AppText>
-				<AppText variant="caption" color="onSurfaceVariant">
-					{formatVisit(visit)}
-				</AppText>
+				<Caption>{formatVisit(visit)}</Caption>
 			</Stack>
 		</Row>
 	);

@@ -10,8 +10,8 @@ import { showSuccessToast } from "../../utils/toast";
 import Button from "../common/Button";
 import Footer from "../common/Footer";
 import Row from "../common/Row";
+import SectionTitle from "../common/SectionTitle";
 import SegmentedControl from "../common/SegmentedControl";
-import SectionTitle from "./SectionTitle";
 
 const QUICK_SEAT_COUNTS = [1, 2, 3, 4];
 const DURATIONS = [

@@ -8,9 +8,7 @@ import { useTranslation } from "react-i18next";
 import { useOwnBar } from "../../context/owner/OwnBarContext";
 import { useCancelReservationAsOwner } from "../../queries/barReservations";
 import ConfirmSheet from "../common/ConfirmSheet";
-import Icon from "../common/Icon";
-import ListRow from "../common/ListRow";
-import Stack from "../common/Stack";
+import RadioList from "../common/RadioList";
 import ReservationHeading from "./ReservationHeading";
 
 const getDefaultReason = (bar, { businessDate, status }) => {
@@ -39,26 +37,14 @@ const CancelByBarSheet = ({ reservation, onClose }) => {
 			onClose={onClose}
 		>
 			<ReservationHeading reservation={reservation} />
-			<Stack role="radiogroup">
-				{OWNER_CANCEL_REASONS.map((option) => (
-					<ListRow
-						key={option}
-						role="radio"
-						aria-checked={option === reason}
-						title={t(`owner.cancel.reasons.${option}`)}
-						trailing={
-							<Icon
-								name={
-									option === reason ? "radio-button-on" : "radio-button-off"
-								}
-								size={24}
-								color={option === reason ? "primary" : "outline"}
-							/>
-						}
-						onPress={() => setReason(option)}
-					/>
-				))}
-			</Stack>
+			<RadioList
+				options={OWNER_CANCEL_REASONS.map((value) => ({
+					value,
+					label: t(`owner.cancel.reasons.${value}`),
+				}))}
+				value={reason}
+				onChange={setReason}
+			/>
 		</ConfirmSheet>
 	);
 };

@@ -1,5 +1,6 @@
 import { StyleSheet } from "react-native";
 import AppText from "../common/AppText";
+import Caption from "../common/Caption";
 import Card from "../common/Card";
 import Illustration from "../common/Illustration";
 import Stack from "../common/Stack";
@@ -9,9 +10,7 @@ const HubTile = ({ illustration, title, summary, onPress }) => (
 		<Illustration name={illustration} size={44} />
 		<Stack>
 			<AppText variant="subtitle">{title}</AppText>
-			<AppText variant="caption" color="onSurfaceVariant">
-				{summary}
-			</AppText>
+			<Caption>{summary}</Caption>
 		</Stack>
 	</Card>
 );

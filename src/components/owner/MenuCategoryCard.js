@@ -4,12 +4,13 @@ import { useSetMenuItemAvailability } from "../../queries/barSettings";
 import { formatKrw } from "../../utils/formatters";
 import AppText from "../common/AppText";
 import Badge from "../common/Badge";
+import Caption from "../common/Caption";
 import Card from "../common/Card";
 import Illustration from "../common/Illustration";
 import Row from "../common/Row";
+import SectionTitle from "../common/SectionTitle";
 import Stack from "../common/Stack";
 import Toggle from "../common/Toggle";
-import SectionTitle from "./SectionTitle";
 import { useOptimisticField } from "./useOptimisticField";
 
 const AvailabilityRow = ({ menuItem }) => {
@@ -28,9 +29,7 @@ const AvailabilityRow = ({ menuItem }) => {
 					{menuItem.name}
 				</AppText>
 				<Row gap="sm" isWrapping>
-					<AppText variant="caption" color="onSurfaceVariant">
-						{formatKrw(menuItem.priceKrw)}
-					</AppText>
+					<Caption>{formatKrw(menuItem.priceKrw)}</Caption>
 					{!isAvailable && <Badge label={t("common.soldOut")} tone="error" />}
 				</Row>
 			</Stack>

@@ -4,11 +4,12 @@ import { StyleSheet } from "react-native";
 import { useOwnBar } from "../../context/owner/OwnBarContext";
 import { formatTime } from "../../utils/formatters";
 import AppText from "../common/AppText";
+import Caption from "../common/Caption";
 import Card from "../common/Card";
 import Meter from "../common/Meter";
 import Row from "../common/Row";
+import SectionTitle from "../common/SectionTitle";
 import Stack from "../common/Stack";
-import SectionTitle from "./SectionTitle";
 
 /** The seats that reservations and blocks take in each of `slots`. */
 const OccupancyCard = ({ slots, seatDays }) => {
@@ -20,13 +21,7 @@ const OccupancyCard = ({ slots, seatDays }) => {
 		const isFull = takenCount >= seats;
 		return (
 			<Row key={slot.getTime()} gap="md" accessible>
-				<AppText
-					variant="caption"
-					color="onSurfaceVariant"
-					style={styles.figure}
-				>
-					{formatTime(slot)}
-				</AppText>
+				<Caption style={styles.figure}>{formatTime(slot)}</Caption>
 				<Stack isFlexible>
 					<Meter
 						ratio={takenCount / seats}

@@ -7,11 +7,11 @@ import {
 } from "../../queries/barReservations";
 import { formatTime } from "../../utils/formatters";
 import { showSuccessToast } from "../../utils/toast";
-import AppText from "../common/AppText";
+import Caption from "../common/Caption";
+import Countdown from "../common/Countdown";
 import Row from "../common/Row";
 import Stack from "../common/Stack";
 import ActionRow from "./ActionRow";
-import Countdown from "./Countdown";
 import GuestCard from "./GuestCard";
 
 /** A request for a reservation, or for its cancellation. */
@@ -28,13 +28,13 @@ const RequestCard = ({ reservation, onReject }) => {
 		<GuestCard reservation={reservation}>
 			<Row gap="sm">
 				<Stack isFlexible>
-					<AppText variant="caption" color="onSurfaceVariant">
+					<Caption>
 						{t(`owner.requests.deadline.${status}`, {
 							time: formatTime(deadline),
 						})}
-					</AppText>
+					</Caption>
 				</Stack>
-				<Countdown deadline={deadline} />
+				<Countdown deadline={deadline} urgentColor="error" />
 			</Row>
 			<ActionRow
 				label={t(`owner.requests.accept.${status}`)}

@@ -2,21 +2,13 @@ import { listTopItems, summarizeSales } from "@hanjari/functions/domain/sales";
 import { useTranslation } from "react-i18next";
 import { formatKrw, formatNumber, formatPoints } from "../../utils/formatters";
 import AppText from "../common/AppText";
+import Caption from "../common/Caption";
 import Card from "../common/Card";
 import Divider from "../common/Divider";
-import Row from "../common/Row";
 import Stack from "../common/Stack";
 import StatRow from "../common/StatRow";
+import ValueRow from "../common/ValueRow";
 import TopItemsCard from "./TopItemsCard";
-
-const FigureRow = ({ label, value }) => (
-	<Row gap="md" accessible>
-		<Stack isFlexible>
-			<AppText color="onSurfaceVariant">{label}</AppText>
-		</Stack>
-		<AppText variant="bodyStrong">{value}</AppText>
-	</Row>
-);
 
 /** The totals and the top items of `dailySales`, for one date or a whole report. */
 const SalesSummary = ({ title, dailySales, chart }) => {
@@ -28,9 +20,7 @@ const SalesSummary = ({ title, dailySales, chart }) => {
 		<>
 			<Card>
 				<Stack accessible>
-					<AppText variant="caption" color="onSurfaceVariant">
-						{title}
-					</AppText>
+					<Caption>{title}</Caption>
 					<AppText variant="display">{formatKrw(summary.salesKrw)}</AppText>
 				</Stack>
 				{chart}
@@ -53,15 +43,18 @@ const SalesSummary = ({ title, dailySales, chart }) => {
 				/>
 				<Divider />
 				<Stack gap="sm">
-					<FigureRow
+					<ValueRow
+						variant="strong"
 						label={t("owner.sales.card")}
 						value={formatKrw(summary.cardChargedKrw)}
 					/>
-					<FigureRow
+					<ValueRow
+						variant="strong"
 						label={t("owner.sales.points")}
 						value={formatPoints(summary.pointsUsed)}
 					/>
-					<FigureRow
+					<ValueRow
+						variant="strong"
 						label={t("owner.sales.refundCount", { count: summary.refundCount })}
 						value={formatKrw(summary.refundedKrw)}
 					/>

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions } from "react-native";
 import { useResolveServiceCall } from "../../queries/barServiceCalls";
 import { useStyles } from "../../utils/styles/theme";
-import AppText from "../common/AppText";
+import Caption from "../common/Caption";
 import Card from "../common/Card";
 import Illustration from "../common/Illustration";
 import Row from "../common/Row";
@@ -50,11 +50,7 @@ const ServiceCallCard = ({ serviceCall }) => {
 					<WaitingTimeBadge since={createdAt} />
 				</Row>
 			</SeatHeading>
-			{isHelp && (
-				<AppText variant="caption" color="onSurfaceVariant">
-					{t("owner.orders.helpHint")}
-				</AppText>
-			)}
+			{isHelp && <Caption>{t("owner.orders.helpHint")}</Caption>}
 		</Card>
 	);
 };

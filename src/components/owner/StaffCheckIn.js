@@ -8,7 +8,7 @@ import { useTranslation } from "react-i18next";
 import { useCheckInGuest } from "../../queries/barReservations";
 import { useNow } from "../../queries/clock";
 import { formatTime } from "../../utils/formatters";
-import AppText from "../common/AppText";
+import Caption from "../common/Caption";
 import MutationButton from "./MutationButton";
 
 /** Checks in a guest whose GPS fails, or says why the time does not allow it. */
@@ -23,11 +23,11 @@ const StaffCheckIn = ({ reservation: { id, startAt } }) => {
 
 	return (
 		<>
-			<AppText variant="caption" color="onSurfaceVariant">
+			<Caption>
 				{errorCode
 					? t(`owner.arrivals.checkInRefusals.${errorCode}`, times)
 					: t("owner.arrivals.checkInHint", times)}
-			</AppText>
+			</Caption>
 			{!errorCode && (
 				<MutationButton
 					label={t("owner.arrivals.checkIn")}

@@ -7,6 +7,7 @@ import { useNow } from "../../queries/clock";
 import { formatKrw, formatPartySize } from "../../utils/formatters";
 import AppText from "../common/AppText";
 import Badge from "../common/Badge";
+import Caption from "../common/Caption";
 import Card from "../common/Card";
 import Icon from "../common/Icon";
 import Row from "../common/Row";
@@ -14,7 +15,7 @@ import Skeleton from "../common/Skeleton";
 import MoodPreferenceBadge from "./MoodPreferenceBadge";
 import SeatHeading from "./SeatHeading";
 
-const VisitSummary = ({ reservation: { partySize, seatedAt, endedAt } }) => {
+const SeatingCaption = ({ reservation: { partySize, seatedAt, endedAt } }) => {
 	const { t } = useTranslation();
 	const now = useNow();
 	const elapsedMinutes = Math.max(
@@ -31,11 +32,7 @@ const VisitSummary = ({ reservation: { partySize, seatedAt, endedAt } }) => {
 		},
 	);
 
-	return (
-		<AppText variant="caption" color="onSurfaceVariant">
-			{`${formatPartySize(partySize)} · ${duration}`}
-		</AppText>
-	);
+	return <Caption>{`${formatPartySize(partySize)} · ${duration}`}</Caption>;
 };
 
 const TableCard = ({ reservation, onPress }) => {
@@ -52,7 +49,7 @@ const TableCard = ({ reservation, onPress }) => {
 					onPress && <Icon name="chevron-forward" size={18} color="outline" />
 				}
 			>
-				<VisitSummary reservation={reservation} />
+				<SeatingCaption reservation={reservation} />
 			</SeatHeading>
 			<Row gap="sm">
 				<Row gap="xs" isWrapping isFlexible>

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { RADIUS, SPACING, useStyles } from "../../utils/styles/theme";
 import AppText from "../common/AppText";
+import Caption from "../common/Caption";
 import Row from "../common/Row";
 import Stack from "../common/Stack";
 
@@ -38,11 +39,7 @@ const TileHeading = ({
 			{leading}
 			<Stack isFlexible style={styles.text}>
 				<AppText variant="title">{title}</AppText>
-				{Boolean(subtitle) && (
-					<AppText variant="caption" color="onSurfaceVariant">
-						{subtitle}
-					</AppText>
-				)}
+				{Boolean(subtitle) && <Caption>{subtitle}</Caption>}
 				{children}
 			</Stack>
 			{trailing}

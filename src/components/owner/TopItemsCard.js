@@ -5,8 +5,8 @@ import AppText from "../common/AppText";
 import Card from "../common/Card";
 import Meter from "../common/Meter";
 import Row from "../common/Row";
+import SectionTitle from "../common/SectionTitle";
 import Stack from "../common/Stack";
-import SectionTitle from "./SectionTitle";
 
 const TopItemsCard = ({ topItems }) => {
 	const { t } = useTranslation();

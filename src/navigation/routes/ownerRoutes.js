@@ -22,10 +22,10 @@ const SCREENS = {
 	OwnerClosedDates: ClosedDatesScreen,
 };
 
-const wrapInGate = (OwnerScreen) => (screenProps) => (
+const withOwnBar = (OwnerScreen) => (screenProps) => (
 	<OwnBarGate>
 		<OwnerScreen {...screenProps} />
 	</OwnBarGate>
 );
 
-export const OWNER_ROUTES = mapValues(SCREENS, wrapInGate);
+export const OWNER_ROUTES = mapValues(SCREENS, withOwnBar);

@@ -4,8 +4,8 @@ import { useDeferredValue, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import BackButton from "../../components/common/BackButton";
 import EmptyState from "../../components/common/EmptyState";
-import IconButton from "../../components/common/IconButton";
 import Row from "../../components/common/Row";
 import Screen from "../../components/common/Screen";
 import Stack from "../../components/common/Stack";
@@ -16,7 +16,7 @@ import SearchResults from "../../components/guest/discovery/SearchResults";
 import { useSearchCriteria } from "../../components/guest/discovery/useSearchCriteria";
 import { SPACING, useStyles } from "../../utils/styles/theme";
 
-const SearchScreen = ({ navigation }) => {
+const SearchScreen = () => {
 	const { t } = useTranslation();
 	const styles = useStyles(createStyles);
 	const [typedText, setTypedText] = useState("");
@@ -34,11 +34,7 @@ const SearchScreen = ({ navigation }) => {
 	const header = (
 		<>
 			<Row style={styles.searchRow}>
-				<IconButton
-					icon="chevron-back"
-					label={t("common.back")}
-					onPress={() => navigation.goBack()}
-				/>
+				<BackButton />
 				<Stack isFlexible>
 					<SearchInput
 						isAiSearch

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import AppText from "../../components/common/AppText";
+import Caption from "../../components/common/Caption";
 import ListSkeleton from "../../components/common/ListSkeleton";
 import QueryList from "../../components/common/QueryList";
 import Screen from "../../components/common/Screen";
@@ -17,9 +17,7 @@ const SeatAlertsScreen = () => {
 	const listHeader = (
 		<Stack gap="md">
 			<PushPermissionNotice />
-			<AppText variant="caption" color="onSurfaceVariant">
-				{t("seatAlerts.hint")}
-			</AppText>
+			<Caption>{t("seatAlerts.hint")}</Caption>
 		</Stack>
 	);
 

@@ -2,6 +2,7 @@ import { getAverageRating } from "@hanjari/functions/domain/reviews";
 import { useTranslation } from "react-i18next";
 import AppText from "../../components/common/AppText";
 import Button from "../../components/common/Button";
+import Caption from "../../components/common/Caption";
 import Card from "../../components/common/Card";
 import EmptyState from "../../components/common/EmptyState";
 import QueryList from "../../components/common/QueryList";
@@ -26,9 +27,9 @@ const BarReviewsScreen = ({ navigation }) => {
 				<AppText variant="display">{averageRating.toFixed(1)}</AppText>
 				<Stack>
 					<RatingStars rating={Math.round(averageRating)} size={16} />
-					<AppText variant="caption" color="onSurfaceVariant">
+					<Caption>
 						{t("owner.reviews.count", { count: bar.reviewCount })}
-					</AppText>
+					</Caption>
 				</Stack>
 			</Row>
 		</Card>

@@ -1,5 +1,3 @@
-import { MenuCategory } from "@hanjari/functions/domain/enums";
-import { groupBy } from "es-toolkit";
 import { useTranslation } from "react-i18next";
 import EmptyState from "../../components/common/EmptyState";
 import QueryList from "../../components/common/QueryList";
@@ -9,23 +7,18 @@ import MenuCategoryCard from "../../components/owner/MenuCategoryCard";
 import QueueSkeleton from "../../components/owner/QueueSkeleton";
 import { useOwnBar } from "../../context/owner/OwnBarContext";
 import { useMenuItems } from "../../queries/bars";
+import { listMenuSections } from "../../utils/menuSections";
 
 const MenuAvailabilityScreen = ({ navigation }) => {
 	const { t } = useTranslation();
 	const menuQuery = useMenuItems(useOwnBar().id);
-	const itemsByCategory = groupBy(
-		menuQuery.data ?? [],
-		({ category }) => category,
-	);
 
 	return (
 		<Screen header={<ScreenHeader title={t("owner.menu.title")} />}>
 			<QueryList
 				query={menuQuery}
-				data={Object.values(MenuCategory).filter(
-					(category) => category in itemsByCategory,
-				)}
-				keyExtractor={(category) => category}
+				data={listMenuSections(menuQuery.data ?? [])}
+				keyExtractor={({ category }) => category}
 				skeleton={<QueueSkeleton />}
 				emptyState={
 					<EmptyState
@@ -38,9 +31,7 @@ const MenuAvailabilityScreen = ({ navigation }) => {
 						}
 					/>
 				}
-				renderItem={({ item }) => (
-					<MenuCategoryCard category={item} menuItems={itemsByCategory[item]} />
-				)}
+				renderItem={({ item }) => <MenuCategoryCard {...item} />}
 			/>
 		</Screen>
 	);

@@ -9,11 +9,11 @@ import QueryFallback from "../../components/common/QueryFallback";
 import Screen from "../../components/common/Screen";
 import ScreenHeader from "../../components/common/ScreenHeader";
 import ScrollContent from "../../components/common/ScrollContent";
+import SectionTitle from "../../components/common/SectionTitle";
 import SalesChart from "../../components/owner/SalesChart";
 import SalesDayRow from "../../components/owner/SalesDayRow";
 import SalesSkeleton from "../../components/owner/SalesSkeleton";
 import SalesSummary from "../../components/owner/SalesSummary";
-import SectionTitle from "../../components/owner/SectionTitle";
 import { useBusinessDate } from "../../context/owner/OwnBarContext";
 import { useDailySales } from "../../queries/dailySales";
 

@@ -6,6 +6,9 @@ import { showSuccessToast } from "../../../utils/toast";
 import Sheet from "../Sheet";
 import { ToastProvider } from "../ToastProvider";
 
+// An icon loads its font after the first render, outside act().
+jest.mock("../Icon", () => () => null);
+
 const TestApp = ({ isSheetOpen = false }) => (
 	<ToastProvider>
 		{isSheetOpen && <Sheet title="Refund" onClose={jest.fn()} />}

@@ -63,8 +63,8 @@ test("each second of the countdown renders the countdown alone", async () => {
 
 	expect(onRender).toHaveBeenCalledTimes(2);
 	expect(AppText.mock.calls.map(([{ children }]) => children)).toEqual([
-		"29:59 left",
-		"29:58 left",
+		"29m 59s left",
+		"29m 58s left",
 	]);
 });
 

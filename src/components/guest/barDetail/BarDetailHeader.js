@@ -1,12 +1,11 @@
-import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { useIsFocused } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useIsOnline } from "../../../queries/connection";
 import { SPACING, useStyles } from "../../../utils/styles/theme";
 import AppText from "../../common/AppText";
-import IconButton from "../../common/IconButton";
+import BackButton from "../../common/BackButton";
 import OfflineBanner from "../../common/OfflineBanner";
 import Row from "../../common/Row";
 import WishlistButton from "../WishlistButton";
@@ -15,8 +14,6 @@ export const HEADER_HEIGHT = 56;
 
 /** Floats over the photo, and turns into a solid bar with the name past it. */
 const BarDetailHeader = ({ bar, isPhotoHidden }) => {
-	const { t } = useTranslation();
-	const navigation = useNavigation();
 	const isFocused = useIsFocused();
 	const styles = useStyles(createStyles);
 	const { top } = useSafeAreaInsets();
@@ -31,12 +28,7 @@ const BarDetailHeader = ({ bar, isPhotoHidden }) => {
 		>
 			{isFocused && isOverPhoto && <StatusBar style="light" />}
 			<Row gap="sm" style={styles.controls}>
-				<IconButton
-					icon="chevron-back"
-					label={t("common.back")}
-					isFloating={!isSolid}
-					onPress={() => navigation.goBack()}
-				/>
+				<BackButton isFloating={!isSolid} />
 				{isSolid && (
 					<AppText variant="subtitle" numberOfLines={1} style={styles.title}>
 						{bar.name}

@@ -2,11 +2,12 @@ import { range } from "es-toolkit";
 import { StyleSheet } from "react-native";
 import { MIN_TARGET_SIZE, RADIUS } from "../../../utils/styles/theme";
 import Row from "../../common/Row";
+import ScrollContent from "../../common/ScrollContent";
 import Skeleton from "../../common/Skeleton";
-import DetailSkeletonFrame from "../DetailSkeletonFrame";
+import SkeletonGroup from "../../common/SkeletonGroup";
 
 const BarDetailSkeleton = () => (
-	<DetailSkeletonFrame>
+	<SkeletonGroup Container={ScrollContent}>
 		<Skeleton height={150} borderRadius={RADIUS.md} />
 		<Skeleton width="45%" height={14} />
 		<Skeleton width="60%" height={28} />
@@ -23,7 +24,7 @@ const BarDetailSkeleton = () => (
 				))}
 			</Row>
 		))}
-	</DetailSkeletonFrame>
+	</SkeletonGroup>
 );
 
 const styles = StyleSheet.create({

@@ -12,25 +12,8 @@ import Button from "../../common/Button";
 import Notice from "../../common/Notice";
 import Row from "../../common/Row";
 import Stack from "../../common/Stack";
+import ValueRow from "../../common/ValueRow";
 import BarSection from "./BarSection";
-
-const FactRow = ({ label, value, isEmphasized = false }) => {
-	const variant = isEmphasized ? "bodyStrong" : "body";
-	return (
-		<Row gap="md" accessible>
-			<AppText
-				variant={variant}
-				color={isEmphasized ? "primary" : "onSurfaceVariant"}
-				style={styles.factLabel}
-			>
-				{label}
-			</AppText>
-			<AppText variant={variant} color={isEmphasized ? "primary" : "onSurface"}>
-				{value}
-			</AppText>
-		</Row>
-	);
-};
 
 // A fact that the bar has not stated is omitted, not shown as "No".
 const listSoloFacts = (t, bar) =>
@@ -65,7 +48,7 @@ const SoloFactsSection = ({ bar }) => {
 		<BarSection title={t("barInfo.soloTitle")}>
 			{Boolean(bar.description) && <AppText>{bar.description}</AppText>}
 			{facts.map((fact) => (
-				<FactRow key={fact.label} {...fact} />
+				<ValueRow key={fact.label} {...fact} />
 			))}
 		</BarSection>
 	);
@@ -80,11 +63,15 @@ const OpeningHoursSection = ({ bar }) => {
 	return (
 		<BarSection title={t("barInfo.hoursTitle")}>
 			{weekDates.map((date) => (
-				<FactRow
+				<ValueRow
 					key={date}
 					label={formatDate(date, "weekday")}
 					value={formatWeekdayHours(bar, date)}
-					isEmphasized={date === today && !closedDates.includes(today)}
+					variant={
+						date === today && !closedDates.includes(today)
+							? "highlighted"
+							: "regular"
+					}
 				/>
 			))}
 			{closedDates.length > 0 && (
@@ -143,7 +130,6 @@ const BarInfoTab = ({ bar }) => (
 );
 
 const styles = StyleSheet.create({
-	factLabel: { flex: 1 },
 	button: { flexGrow: 1 },
 });
 

@@ -1,6 +1,6 @@
-import { MenuCategory } from "@hanjari/functions/domain/enums";
 import { useTranslation } from "react-i18next";
 import { useMenuItems } from "../../../queries/bars";
+import { listMenuSections } from "../../../utils/menuSections";
 import EmptyState from "../../common/EmptyState";
 import ListSkeleton from "../../common/ListSkeleton";
 import QueryFallback from "../../common/QueryFallback";
@@ -28,19 +28,13 @@ const BarMenuTab = ({ barId }) => {
 		);
 	}
 
-	return Object.values(MenuCategory).map((category) => {
-		const menuItems = menuQuery.data.filter(
-			(menuItem) => menuItem.category === category,
-		);
-		if (menuItems.length === 0) return null;
-		return (
-			<BarSection key={category} title={t(`menuCategories.${category}`)}>
-				{menuItems.map((menuItem) => (
-					<MenuItemRow key={menuItem.id} menuItem={menuItem} />
-				))}
-			</BarSection>
-		);
-	});
+	return listMenuSections(menuQuery.data).map(({ category, menuItems }) => (
+		<BarSection key={category} title={t(`menuCategories.${category}`)}>
+			{menuItems.map((menuItem) => (
+				<MenuItemRow key={menuItem.id} menuItem={menuItem} />
+			))}
+		</BarSection>
+	));
 };
 
 export default BarMenuTab;

@@ -12,6 +12,7 @@ import {
 import { formatWeekdayHours } from "../../../utils/openingHoursText";
 import { RADIUS, SPACING, useStyles } from "../../../utils/styles/theme";
 import AppText from "../../common/AppText";
+import Caption from "../../common/Caption";
 import Row from "../../common/Row";
 import Stack from "../../common/Stack";
 import StatRow from "../../common/StatRow";
@@ -45,9 +46,7 @@ const BarOverview = ({ bar }) => {
 
 	return (
 		<Stack gap="xs" style={styles.overview}>
-			<AppText variant="caption" color="onSurfaceVariant">
-				{captions.join(" · ")}
-			</AppText>
+			<Caption>{captions.join(" · ")}</Caption>
 			<Row gap="md">
 				<AppText variant="display" role="heading" style={styles.name}>
 					{bar.name}
@@ -57,9 +56,7 @@ const BarOverview = ({ bar }) => {
 			<Row gap="sm" isWrapping>
 				<OpenStateBadge bar={bar} />
 				{Boolean(businessDate) && (
-					<AppText variant="caption" color="onSurfaceVariant">
-						{formatWeekdayHours(bar, businessDate)}
-					</AppText>
+					<Caption>{formatWeekdayHours(bar, businessDate)}</Caption>
 				)}
 			</Row>
 			<View style={styles.stats}>

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { SPACING } from "../../../utils/styles/theme";
 import AppText from "../../common/AppText";
+import Caption from "../../common/Caption";
 import Chip from "../../common/Chip";
 import Notice from "../../common/Notice";
 import Row from "../../common/Row";
@@ -24,9 +25,7 @@ const MoodPreferencePicker = ({ value, onChange }) => {
 				<AppText variant="bodyStrong" role="heading">
 					{t("reservationForm.moodTitle")}
 				</AppText>
-				<AppText variant="caption" color="onSurfaceVariant">
-					{t("reservationForm.moodHint")}
-				</AppText>
+				<Caption>{t("reservationForm.moodHint")}</Caption>
 			</Stack>
 			<Row gap="sm" isWrapping style={styles.chips}>
 				{Object.values(Mood).map((mood) => (

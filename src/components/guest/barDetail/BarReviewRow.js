@@ -20,7 +20,7 @@ const BarReviewRow = ({ review }) => {
 			{ onSuccess: () => showSuccessToast(t("reviewReport.sent")) },
 		);
 
-	const askForReason = () =>
+	const showReasonOptions = () =>
 		showOptions({
 			title: t("reviewReport.title"),
 			options: Object.values(ReviewReportReason).map((reason) => ({
@@ -35,7 +35,7 @@ const BarReviewRow = ({ review }) => {
 			size={18}
 			color="outline"
 			label={t("reviewReport.action")}
-			onPress={askForReason}
+			onPress={showReasonOptions}
 			style={styles.reportButton}
 		/>
 	);

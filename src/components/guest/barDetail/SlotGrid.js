@@ -1,78 +1,29 @@
 import { toSeoulDate } from "@hanjari/functions/domain/seoulTime";
 import { partition, range } from "es-toolkit";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 import { formatInstant, formatTime } from "../../../utils/formatters";
-import {
-	MIN_TARGET_SIZE,
-	RADIUS,
-	SPACING,
-	useStyles,
-} from "../../../utils/styles/theme";
-import AppText from "../../common/AppText";
+import { MIN_TARGET_SIZE } from "../../../utils/styles/theme";
 import Notice from "../../common/Notice";
 import QueryFallback from "../../common/QueryFallback";
+import RadioTile from "../../common/RadioTile";
 import Skeleton from "../../common/Skeleton";
+import SkeletonGroup from "../../common/SkeletonGroup";
 import Stack from "../../common/Stack";
-import Touchable from "../../common/Touchable";
+import TileGrid from "../../common/TileGrid";
 import IconCaption from "../IconCaption";
 
 const SKELETON_SLOT_COUNT = 12;
 
-const SlotGridSkeleton = () => {
-	const { t } = useTranslation();
-	const styles = useStyles(createStyles);
-	return (
-		<View
-			accessible
-			role="progressbar"
-			aria-label={t("common.loading")}
-			style={styles.grid}
-		>
-			{range(SKELETON_SLOT_COUNT).map((index) => (
-				<View key={index} style={styles.cell}>
-					<Skeleton height={MIN_TARGET_SIZE} />
-				</View>
-			))}
-		</View>
-	);
-};
-
-// A full slot can be selected too, which offers a seat alert.
-const SlotButton = ({ slot, isSelected, onSelect }) => {
-	const { t } = useTranslation();
-	const styles = useStyles(createStyles);
-	const time = formatTime(slot.startAt);
-	const unselectedColor = slot.isFull ? "onSurfaceVariant" : "onSurface";
-
-	return (
-		<Touchable
-			role="radio"
-			aria-label={
-				slot.isFull ? t("reservationForm.fullSlotLabel", { time }) : time
-			}
-			aria-checked={isSelected}
-			onPress={() => onSelect(slot)}
-			style={[
-				styles.slot,
-				slot.isFull && styles.fullSlot,
-				isSelected && styles.selectedSlot,
-			]}
-		>
-			<AppText
-				variant={slot.isFull ? "body" : "bodyStrong"}
-				color={isSelected ? "onPrimary" : unselectedColor}
-				style={slot.isFull && styles.fullTime}
-			>
-				{time}
-			</AppText>
-		</Touchable>
-	);
-};
+const SlotGridSkeleton = () => (
+	<SkeletonGroup Container={TileGrid}>
+		{range(SKELETON_SLOT_COUNT).map((index) => (
+			<Skeleton key={index} height={MIN_TARGET_SIZE} />
+		))}
+	</SkeletonGroup>
+);
 
 const SlotGrid = ({ draft }) => {
 	const { t } = useTranslation();
-	const styles = useStyles(createStyles);
 	const { date, slots, selectedSlot, selectSlot, seatDaysQuery } = draft;
 
 	if (slots.length === 0) {
@@ -94,23 +45,28 @@ const SlotGrid = ({ draft }) => {
 		({ startAt }) => toSeoulDate(startAt) === date,
 	);
 
-	const renderGrid = (gridSlots) => (
-		<View style={styles.grid}>
-			{gridSlots.map((slot) => (
-				<View key={slot.startAt.getTime()} style={styles.cell}>
-					<SlotButton
-						slot={slot}
-						isSelected={slot === selectedSlot}
-						onSelect={selectSlot}
-					/>
-				</View>
-			))}
-		</View>
-	);
+	// A full slot can be selected too, which offers a seat alert.
+	const renderSlot = (slot) => {
+		const time = formatTime(slot.startAt);
+		return (
+			<RadioTile
+				key={time}
+				label={time}
+				aria-label={
+					slot.isFull ? t("reservationForm.fullSlotLabel", { time }) : time
+				}
+				isSelected={slot === selectedSlot}
+				isTaken={slot.isFull}
+				onPress={() => selectSlot(slot)}
+			/>
+		);
+	};
 
 	return (
 		<Stack gap="md" role="radiogroup" aria-label={t("reservationForm.time")}>
-			{sameDaySlots.length > 0 && renderGrid(sameDaySlots)}
+			{sameDaySlots.length > 0 && (
+				<TileGrid>{sameDaySlots.map(renderSlot)}</TileGrid>
+			)}
 			{nextDaySlots.length > 0 && (
 				<>
 					<IconCaption
@@ -119,7 +75,7 @@ const SlotGrid = ({ draft }) => {
 							date: formatInstant(nextDaySlots[0].startAt, "day"),
 						})}
 					/>
-					{renderGrid(nextDaySlots)}
+					{<TileGrid>{nextDaySlots.map(renderSlot)}</TileGrid>}
 				</>
 			)}
 			{slots.some(({ isFull }) => isFull) && (
@@ -131,28 +87,5 @@ const SlotGrid = ({ draft }) => {
 		</Stack>
 	);
 };
-
-const createStyles = (colors) =>
-	StyleSheet.create({
-		grid: { flexDirection: "row", flexWrap: "wrap", margin: -SPACING.xs },
-		cell: { width: "25%", padding: SPACING.xs },
-		slot: {
-			minHeight: MIN_TARGET_SIZE,
-			alignItems: "center",
-			justifyContent: "center",
-			borderWidth: 1,
-			borderRadius: RADIUS.sm,
-			borderColor: colors.border,
-		},
-		fullSlot: {
-			borderColor: colors.surfaceVariant,
-			backgroundColor: colors.surfaceVariant,
-		},
-		selectedSlot: {
-			borderColor: colors.primary,
-			backgroundColor: colors.primary,
-		},
-		fullTime: { textDecorationLine: "line-through" },
-	});
 
 export default SlotGrid;

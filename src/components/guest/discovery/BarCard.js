@@ -8,6 +8,7 @@ import { SPACING } from "../../../utils/styles/theme";
 import AppText from "../../common/AppText";
 import Badge from "../../common/Badge";
 import BarPhoto from "../../common/BarPhoto";
+import Caption from "../../common/Caption";
 import Card from "../../common/Card";
 import Row from "../../common/Row";
 import Stack from "../../common/Stack";
@@ -64,15 +65,9 @@ const BarCard = ({ bar, station, freeSlots }) => {
 					</AppText>
 					<Row isWrapping style={styles.facts}>
 						<AverageRating bar={bar} />
-						<AppText variant="caption" color="onSurfaceVariant">
-							{compact(facts).join(" · ")}
-						</AppText>
+						<Caption>{compact(facts).join(" · ")}</Caption>
 					</Row>
-					{station && (
-						<AppText variant="caption" color="onSurfaceVariant">
-							{formatStationDistance(station, bar)}
-						</AppText>
-					)}
+					{station && <Caption>{formatStationDistance(station, bar)}</Caption>}
 					<Row gap="xs" isWrapping style={styles.badges}>
 						<OpenStateBadge bar={bar} />
 						<Badge label={t(`moods.${bar.mood}`)} />

@@ -2,6 +2,7 @@ import { StyleSheet } from "react-native";
 import { formatNumber } from "../../../utils/formatters";
 import { MIN_TARGET_SIZE, SPACING } from "../../../utils/styles/theme";
 import AppText from "../../common/AppText";
+import Caption from "../../common/Caption";
 import Icon from "../../common/Icon";
 import Row from "../../common/Row";
 import Touchable from "../../common/Touchable";
@@ -24,9 +25,7 @@ const BarListHeading = ({ title, count, action }) => (
 				onPress={action.onPress}
 				style={styles.action}
 			>
-				<AppText variant="caption" color="onSurfaceVariant">
-					{action.label}
-				</AppText>
+				<Caption>{action.label}</Caption>
 				<Icon name={action.icon} size={14} color="onSurfaceVariant" />
 			</Touchable>
 		)}

@@ -6,6 +6,7 @@ import { StyleSheet } from "react-native";
 import { formatTime } from "../../../utils/formatters";
 import { RADIUS, SPACING, useStyles } from "../../../utils/styles/theme";
 import AppText from "../../common/AppText";
+import Caption from "../../common/Caption";
 import Row from "../../common/Row";
 import Skeleton from "../../common/Skeleton";
 import Touchable from "../../common/Touchable";
@@ -37,15 +38,11 @@ const FreeSlotRow = ({ bar, freeSlots }) => {
 
 	if (freeSlots.length === 0) {
 		return (
-			<AppText
-				variant="caption"
-				color="onSurfaceVariant"
-				style={styles.message}
-			>
+			<Caption style={styles.message}>
 				{bar.isAcceptingRequests
 					? t("barCard.noFreeSlots")
 					: t("barCard.requestsPaused")}
-			</AppText>
+			</Caption>
 		);
 	}
 

@@ -4,6 +4,7 @@ import { useBarFilter } from "../../../context/guest/BarFilterContext";
 import { formatDistance } from "../../../utils/formatters";
 import AppText from "../../common/AppText";
 import Button from "../../common/Button";
+import Caption from "../../common/Caption";
 import Illustration from "../../common/Illustration";
 import Row from "../../common/Row";
 import Stack from "../../common/Stack";
@@ -25,9 +26,7 @@ const MapEmptyCard = () => {
 							? t("home.emptyTitle")
 							: t("home.emptyAtMaxRadiusTitle", { distance })}
 					</AppText>
-					<AppText variant="caption" color="onSurfaceVariant">
-						{t("map.emptyMessage")}
-					</AppText>
+					<Caption>{t("map.emptyMessage")}</Caption>
 				</Stack>
 			</Row>
 			{canWiden && (

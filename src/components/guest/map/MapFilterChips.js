@@ -23,7 +23,7 @@ const RADIUS_OPTIONS_METERS = [
 /** Home's filters in one row, which leaves the height to the map. */
 const MapFilterChips = () => {
 	const { t } = useTranslation();
-	const showOptionSheet = useOptionSheet();
+	const showOptions = useOptionSheet();
 	const {
 		radiusMeters,
 		setRadiusMeters,
@@ -37,7 +37,7 @@ const MapFilterChips = () => {
 		t("home.withinRadius", { distance: formatDistance(meters) });
 
 	const chooseRadius = () =>
-		showOptionSheet({
+		showOptions({
 			title: t("home.radius"),
 			options: RADIUS_OPTIONS_METERS.map((meters) => ({
 				label: formatRadius(meters),

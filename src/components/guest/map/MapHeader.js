@@ -1,12 +1,11 @@
-import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useBarFilter } from "../../../context/guest/BarFilterContext";
 import { formatNumber } from "../../../utils/formatters";
 import { SPACING } from "../../../utils/styles/theme";
 import AppText from "../../common/AppText";
+import BackButton from "../../common/BackButton";
 import Divider from "../../common/Divider";
-import IconButton from "../../common/IconButton";
 import Row from "../../common/Row";
 import Stack from "../../common/Stack";
 import StationChip from "../discovery/StationChip";
@@ -15,17 +14,12 @@ import MapFilterChips from "./MapFilterChips";
 /** `barCount` is undefined until the bars have loaded. */
 const MapHeader = ({ barCount }) => {
 	const { t } = useTranslation();
-	const navigation = useNavigation();
 	const { station } = useBarFilter();
 
 	return (
 		<Stack>
 			<Row style={styles.titleRow}>
-				<IconButton
-					icon="chevron-back"
-					label={t("common.back")}
-					onPress={() => navigation.goBack()}
-				/>
+				<BackButton />
 				{station ? (
 					<StationChip station={station} variant="title" />
 				) : (

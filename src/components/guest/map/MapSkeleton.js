@@ -1,7 +1,7 @@
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { RADIUS, useStyles } from "../../../utils/styles/theme";
 import Skeleton from "../../common/Skeleton";
+import SkeletonGroup from "../../common/SkeletonGroup";
 
 const PIN_SIZE = 36;
 const PIN_OFFSETS = [
@@ -14,15 +14,9 @@ const PIN_OFFSETS = [
 ];
 
 const MapSkeleton = () => {
-	const { t } = useTranslation();
 	const styles = useStyles(createStyles);
 	return (
-		<View
-			accessible
-			role="progressbar"
-			aria-label={t("common.loading")}
-			style={styles.map}
-		>
+		<SkeletonGroup style={styles.map}>
 			<View style={styles.searchArea}>
 				{PIN_OFFSETS.map((offset) => (
 					<Skeleton
@@ -34,7 +28,7 @@ const MapSkeleton = () => {
 					/>
 				))}
 			</View>
-		</View>
+		</SkeletonGroup>
 	);
 };
 

@@ -4,11 +4,13 @@ import { useInquiries } from "../../../queries/support";
 import { formatInstant } from "../../../utils/formatters";
 import AppText from "../../common/AppText";
 import Badge from "../../common/Badge";
+import Caption from "../../common/Caption";
 import Card from "../../common/Card";
 import Divider from "../../common/Divider";
 import EmptyState from "../../common/EmptyState";
 import QueryList from "../../common/QueryList";
 import Row from "../../common/Row";
+import SectionTitle from "../../common/SectionTitle";
 import Stack from "../../common/Stack";
 import IconCaption from "../IconCaption";
 
@@ -22,14 +24,10 @@ const InquiryCard = ({ inquiry }) => {
 					label={t(`support.statuses.${inquiry.status}`)}
 					tone={isAnswered ? "success" : "warning"}
 				/>
-				<AppText variant="caption" color="onSurfaceVariant">
-					{formatInstant(inquiry.createdAt, "fullDate")}
-				</AppText>
+				<Caption>{formatInstant(inquiry.createdAt, "fullDate")}</Caption>
 			</Row>
 			<Stack gap="xs">
-				<AppText variant="subtitle" role="heading">
-					{inquiry.subject}
-				</AppText>
+				<SectionTitle>{inquiry.subject}</SectionTitle>
 				<AppText color="onSurfaceVariant">{inquiry.body}</AppText>
 			</Stack>
 			<Divider />

@@ -1,13 +1,12 @@
 import { Language } from "@hanjari/functions/domain/enums";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import {
 	setLanguagePreference,
 	useLanguagePreference,
 } from "../../../queries/language";
-import Icon from "../../common/Icon";
 import ListRow from "../../common/ListRow";
+import RadioList from "../../common/RadioList";
 import Sheet from "../../common/Sheet";
 
 const PREFERENCES = [null, ...Object.values(Language)];
@@ -24,21 +23,6 @@ const LanguageRow = () => {
 		setIsOpen(false);
 	};
 
-	const renderOption = (preference) => {
-		const isSelected = preference === currentPreference;
-		return (
-			<ListRow
-				key={getLabel(preference)}
-				role="radio"
-				aria-checked={isSelected}
-				title={getLabel(preference)}
-				color={isSelected ? "primary" : "onSurface"}
-				trailing={isSelected && <Icon name="checkmark" color="primary" />}
-				onPress={() => selectPreference(preference)}
-			/>
-		);
-	};
-
 	return (
 		<>
 			<ListRow
@@ -49,7 +33,14 @@ const LanguageRow = () => {
 			/>
 			{isOpen && (
 				<Sheet title={t("myPage.language")} onClose={() => setIsOpen(false)}>
-					<View role="radiogroup">{PREFERENCES.map(renderOption)}</View>
+					<RadioList
+						options={PREFERENCES.map((value) => ({
+							value,
+							label: getLabel(value),
+						}))}
+						value={currentPreference}
+						onChange={selectPreference}
+					/>
 				</Sheet>
 			)}
 		</>

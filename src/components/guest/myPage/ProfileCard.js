@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { RADIUS, SPACING, useStyles } from "../../../utils/styles/theme";
 import { showSuccessToast } from "../../../utils/toast";
 import AppText from "../../common/AppText";
+import Caption from "../../common/Caption";
 import Card from "../../common/Card";
 import Divider from "../../common/Divider";
 import Icon from "../../common/Icon";
@@ -35,9 +36,7 @@ const ProfileCard = ({ user: { displayName, provider, memberCode } }) => {
 				</View>
 				<Stack isFlexible accessible>
 					<AppText variant="title">{displayName}</AppText>
-					<AppText variant="caption" color="onSurfaceVariant">
-						{t(`myPage.signedInWith.${provider}`)}
-					</AppText>
+					<Caption>{t(`myPage.signedInWith.${provider}`)}</Caption>
 				</Stack>
 				<IconButton
 					icon="create-outline"

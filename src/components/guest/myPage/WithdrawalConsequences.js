@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import AppText from "../../common/AppText";
+import Caption from "../../common/Caption";
 import Card from "../../common/Card";
 import Illustration from "../../common/Illustration";
 import Stack from "../../common/Stack";
@@ -10,9 +11,7 @@ const Consequence = ({ illustration, title, message }) => (
 		<Illustration name={illustration} size={40} />
 		<Stack gap="xs" isFlexible>
 			<AppText variant="bodyStrong">{title}</AppText>
-			<AppText variant="caption" color="onSurfaceVariant">
-				{message}
-			</AppText>
+			<Caption>{message}</Caption>
 		</Stack>
 	</Card>
 );

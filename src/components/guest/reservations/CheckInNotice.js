@@ -5,8 +5,8 @@ import { Linking } from "react-native";
 import { CheckInFailureReason } from "../../../utils/checkInFailure";
 import { formatDistance } from "../../../utils/formatters";
 import { formatClockTime } from "../../../utils/reservationText";
-import AppText from "../../common/AppText";
 import Button from "../../common/Button";
+import Caption from "../../common/Caption";
 import Notice from "../../common/Notice";
 import Stack from "../../common/Stack";
 
@@ -59,9 +59,7 @@ const CheckInNotice = ({
 				/>
 			)}
 			{reason !== TOO_EARLY && (
-				<AppText variant="caption" color="onSurfaceVariant" align="center">
-					{t("checkIn.staffHint")}
-				</AppText>
+				<Caption align="center">{t("checkIn.staffHint")}</Caption>
 			)}
 		</Stack>
 	);

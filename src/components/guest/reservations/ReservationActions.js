@@ -1,13 +1,12 @@
-import { REVIEW_BONUS_POINTS } from "@hanjari/functions/domain/points";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { useOwnReview } from "../../../queries/reviews";
-import { formatPoints } from "../../../utils/formatters";
 import {
 	isAwaitingCheckIn,
 	ReservationPhase,
 } from "../../../utils/reservationPhase";
 import Button from "../../common/Button";
+import WriteReviewButton from "../reviews/WriteReviewButton";
 import CancellationButton from "./CancellationButton";
 import CheckInButton from "./CheckInButton";
 
@@ -24,24 +23,12 @@ const BookAgainButton = ({ reservation: { barId, partySize }, variant }) => {
 };
 
 const CompletedVisitActions = ({ reservation }) => {
-	const { t } = useTranslation();
-	const navigation = useNavigation();
 	const { data: review } = useOwnReview(reservation.id);
 	if (review !== null) return <BookAgainButton reservation={reservation} />;
 
 	return (
 		<>
-			<Button
-				label={t("reviewComposer.open", {
-					points: formatPoints(REVIEW_BONUS_POINTS),
-				})}
-				icon="star"
-				onPress={() =>
-					navigation.navigate("ReviewComposer", {
-						reservationId: reservation.id,
-					})
-				}
-			/>
+			<WriteReviewButton reservationId={reservation.id} />
 			<BookAgainButton reservation={reservation} variant="text" />
 		</>
 	);

@@ -2,11 +2,12 @@ import { range } from "es-toolkit";
 import { RADIUS } from "../../../utils/styles/theme";
 import Card from "../../common/Card";
 import Row from "../../common/Row";
+import ScrollContent from "../../common/ScrollContent";
 import Skeleton from "../../common/Skeleton";
-import DetailSkeletonFrame from "../DetailSkeletonFrame";
+import SkeletonGroup from "../../common/SkeletonGroup";
 
 const ReservationDetailSkeleton = () => (
-	<DetailSkeletonFrame>
+	<SkeletonGroup Container={ScrollContent}>
 		<Skeleton height={204} borderRadius={RADIUS.md} />
 		<Skeleton height={68} borderRadius={RADIUS.md} />
 		<Card>
@@ -17,7 +18,7 @@ const ReservationDetailSkeleton = () => (
 				</Row>
 			))}
 		</Card>
-	</DetailSkeletonFrame>
+	</SkeletonGroup>
 );
 
 export default ReservationDetailSkeleton;

@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
-import Svg, { Line } from "react-native-svg";
+import { StyleSheet, View } from "react-native";
 import { openDialer, openDirections } from "../../../utils/barLinks";
 import {
 	isActivePhase,
@@ -15,12 +14,12 @@ import { SPACING, useColors } from "../../../utils/styles/theme";
 import AppText from "../../common/AppText";
 import BarPhoto from "../../common/BarPhoto";
 import Card from "../../common/Card";
+import Countdown from "../../common/Countdown";
 import IconButton from "../../common/IconButton";
 import Row from "../../common/Row";
 import Stack from "../../common/Stack";
 import Touchable from "../../common/Touchable";
 import BrandCard from "../BrandCard";
-import ConfirmationCountdown from "./ConfirmationCountdown";
 import ReservationBadge from "./ReservationBadge";
 
 const ACTIVE_APPEARANCE = {
@@ -34,19 +33,11 @@ const ENDED_APPEARANCE = {
 	mutedColor: "onSurfaceVariant",
 };
 
-// iOS draws a dashed border only when all four sides have it.
+// iOS draws a dashed border only when all four sides have it, so three are clipped.
 const DashedDivider = ({ color }) => (
-	<Svg width="100%" height={1}>
-		<Line
-			x1={0}
-			x2="100%"
-			y1={0.5}
-			y2={0.5}
-			stroke={useColors()[color]}
-			strokeOpacity={0.45}
-			strokeDasharray="3 3"
-		/>
-	</Svg>
+	<View style={styles.dividerClip}>
+		<View style={[styles.dashedBox, { borderColor: useColors()[color] }]} />
+	</View>
 );
 
 const ReservedBarRow = ({ reservation, bar, color, mutedColor }) => {
@@ -102,10 +93,10 @@ const ReservationHero = ({ reservation, bar, phase, now }) => {
 
 	return (
 		<Container style={styles.card}>
-			<Row gap="sm" style={styles.statusRow}>
+			<Row gap="sm" isWrapping style={styles.statusRow}>
 				<ReservationBadge phase={phase} />
 				{phase === ReservationPhase.REQUESTED && (
-					<ConfirmationCountdown deadline={reservation.confirmDeadlineAt} />
+					<Countdown deadline={reservation.confirmDeadlineAt} color="onBrand" />
 				)}
 			</Row>
 			<Stack style={styles.summary}>
@@ -132,6 +123,8 @@ const styles = StyleSheet.create({
 	},
 	statusRow: { justifyContent: "space-between" },
 	summary: { gap: 2, marginBottom: SPACING.xs },
+	dividerClip: { height: 1, overflow: "hidden", opacity: 0.45 },
+	dashedBox: { height: 4, borderWidth: 1, borderStyle: "dashed" },
 	barRow: { marginTop: SPACING.xs, marginRight: -SPACING.md },
 	barLink: {
 		flex: 1,

@@ -13,6 +13,7 @@ import {
 } from "../../../utils/reservationTimeline";
 import { RADIUS, SPACING, useStyles } from "../../../utils/styles/theme";
 import AppText from "../../common/AppText";
+import Caption from "../../common/Caption";
 import Card from "../../common/Card";
 import Icon from "../../common/Icon";
 import Row from "../../common/Row";
@@ -83,9 +84,7 @@ const ReservationTimeline = ({ reservation, phase: currentPhase }) => {
 					>
 						{label}
 					</AppText>
-					<AppText variant="caption" color="onSurfaceVariant">
-						{time}
-					</AppText>
+					<Caption>{time}</Caption>
 				</Row>
 			</Row>
 		);

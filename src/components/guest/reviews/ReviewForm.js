@@ -11,6 +11,7 @@ import { getFormErrors } from "../../../utils/formValidation";
 import AppText from "../../common/AppText";
 import BarPhoto from "../../common/BarPhoto";
 import Button from "../../common/Button";
+import Caption from "../../common/Caption";
 import Card from "../../common/Card";
 import DiscardGuard from "../../common/DiscardGuard";
 import Divider from "../../common/Divider";
@@ -48,9 +49,7 @@ const ReviewForm = ({ reservation, submission }) => {
 					<BarPhoto photoId={reservation.barPhotoId} size={48} />
 					<Stack isFlexible accessible>
 						<AppText variant="subtitle">{reservation.barName}</AppText>
-						<AppText variant="caption" color="onSurfaceVariant">
-							{formatDayAndTime(reservation.startAt)}
-						</AppText>
+						<Caption>{formatDayAndTime(reservation.startAt)}</Caption>
 					</Stack>
 				</Row>
 				<Divider />

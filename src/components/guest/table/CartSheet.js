@@ -15,7 +15,7 @@ import Divider from "../../common/Divider";
 import ListRow from "../../common/ListRow";
 import Sheet from "../../common/Sheet";
 import TextField from "../../common/TextField";
-import AmountRow from "./AmountRow";
+import ValueRow from "../../common/ValueRow";
 import CartQuantityControl from "./CartQuantityControl";
 
 const noteSchema = orderRequestSchema.pick(["note"]);
@@ -52,10 +52,10 @@ const CartSheet = ({ onClose }) => {
 				))}
 			</View>
 			<Divider />
-			<AmountRow
+			<ValueRow
 				label={t("receipt.total")}
-				amount={formatKrw(calculateTotalKrw(items))}
-				isTotal
+				value={formatKrw(calculateTotalKrw(items))}
+				variant="total"
 			/>
 			<TextField
 				label={t("cart.note")}

@@ -9,6 +9,7 @@ import { usePaymentMethods } from "../../../queries/paymentMethods";
 import { formatKrw, formatPoints } from "../../../utils/formatters";
 import { MIN_TARGET_SIZE, SPACING } from "../../../utils/styles/theme";
 import AppText from "../../common/AppText";
+import Caption from "../../common/Caption";
 import Icon from "../../common/Icon";
 import Illustration from "../../common/Illustration";
 import Row from "../../common/Row";
@@ -52,13 +53,7 @@ const DefaultCardButton = ({ pointsEarned }) => {
 			onPress={() => navigation.navigate("PaymentMethods")}
 			style={[styles.button, styles.flexible]}
 		>
-			<AppText
-				variant="caption"
-				color="onSurfaceVariant"
-				style={styles.flexible}
-			>
-				{compact(labels).join(" · ")}
-			</AppText>
+			<Caption style={styles.flexible}>{compact(labels).join(" · ")}</Caption>
 		</Touchable>
 	);
 };

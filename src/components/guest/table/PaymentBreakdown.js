@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { formatKrw, formatPoints } from "../../../utils/formatters";
-import AmountRow from "./AmountRow";
+import ValueRow from "../../common/ValueRow";
 
 const FIELDS = [
 	{
@@ -30,10 +30,11 @@ const PaymentBreakdown = ({ payment }) => {
 	const { t } = useTranslation();
 	return FIELDS.filter(({ name }) => payment[name] > 0).map(
 		({ name, labelKey, formatAmount }) => (
-			<AmountRow
+			<ValueRow
 				key={name}
+				variant="small"
 				label={t(labelKey)}
-				amount={formatAmount(payment[name])}
+				value={formatAmount(payment[name])}
 			/>
 		),
 	);

@@ -3,14 +3,15 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { formatKrw, formatTime } from "../../../utils/formatters";
-import AppText from "../../common/AppText";
+import Caption from "../../common/Caption";
 import Card from "../../common/Card";
 import Divider from "../../common/Divider";
 import OrderLines from "../../common/OrderLines";
 import OrderStatusBadge from "../../common/OrderStatusBadge";
 import Row from "../../common/Row";
+import SectionTitle from "../../common/SectionTitle";
 import Stack from "../../common/Stack";
-import AmountRow from "./AmountRow";
+import ValueRow from "../../common/ValueRow";
 import OrderProblemCaption from "./OrderProblemCaption";
 import PaymentBreakdown from "./PaymentBreakdown";
 import RefillCartChip from "./RefillCartChip";
@@ -24,21 +25,19 @@ const ReceiptOrderCard = ({ order, isTableOpen }) => {
 	return (
 		<Card>
 			<Row gap="sm" isWrapping>
-				<AppText variant="subtitle" role="heading">
+				<SectionTitle>
 					{t("receipt.orderNumber", { orderNumber: order.orderNumber })}
-				</AppText>
-				<AppText variant="caption" color="onSurfaceVariant" style={styles.time}>
-					{formatTime(order.createdAt)}
-				</AppText>
+				</SectionTitle>
+				<Caption style={styles.time}>{formatTime(order.createdAt)}</Caption>
 				<OrderStatusBadge order={order} />
 			</Row>
 			<OrderLines order={order} shouldShowPrices noteColor="onSurfaceVariant" />
 			<Divider />
 			<Stack gap="xs">
-				<AmountRow
+				<ValueRow
 					label={t("receipt.total")}
-					amount={formatKrw(order.totalKrw)}
-					isTotal
+					value={formatKrw(order.totalKrw)}
+					variant="total"
 				/>
 				{order.status === OrderStatus.PAID && (
 					<PaymentBreakdown payment={order} />

@@ -2,12 +2,13 @@ import { summarizeOrders } from "@hanjari/functions/domain/receipt";
 import { useTranslation } from "react-i18next";
 import { formatDayAndTime, formatKrw } from "../../../utils/formatters";
 import AppText from "../../common/AppText";
+import Caption from "../../common/Caption";
 import Card from "../../common/Card";
 import Divider from "../../common/Divider";
 import Illustration from "../../common/Illustration";
 import Row from "../../common/Row";
 import Stack from "../../common/Stack";
-import AmountRow from "./AmountRow";
+import ValueRow from "../../common/ValueRow";
 import PaymentBreakdown from "./PaymentBreakdown";
 
 const ReceiptSummaryCard = ({ session, orders }) => {
@@ -19,20 +20,20 @@ const ReceiptSummaryCard = ({ session, orders }) => {
 				<Illustration name="receipt" size={44} />
 				<Stack isFlexible accessible>
 					<AppText variant="title">{session.barName}</AppText>
-					<AppText variant="caption" color="onSurfaceVariant">
+					<Caption>
 						{t("receipt.visit", {
 							time: formatDayAndTime(session.openedAt),
 							seatLabel: session.seatLabel,
 						})}
-					</AppText>
+					</Caption>
 				</Stack>
 			</Row>
 			<Divider />
 			<Stack gap="xs" testID="receipt-totals">
-				<AmountRow
+				<ValueRow
 					label={t("receipt.totalPaid")}
-					amount={formatKrw(summary.totalKrw)}
-					isTotal
+					value={formatKrw(summary.totalKrw)}
+					variant="total"
 				/>
 				<PaymentBreakdown payment={summary} />
 			</Stack>

@@ -6,6 +6,7 @@ import { useBudgetKrw } from "../../../queries/budget";
 import { formatKrw } from "../../../utils/formatters";
 import { SPACING } from "../../../utils/styles/theme";
 import AppText from "../../common/AppText";
+import Caption from "../../common/Caption";
 import Card from "../../common/Card";
 import Divider from "../../common/Divider";
 import Meter from "../../common/Meter";
@@ -41,9 +42,7 @@ const RunningTotalCard = ({ orders }) => {
 				style={styles.total}
 			>
 				<Row isWrapping style={styles.amounts}>
-					<AppText variant="caption" color="onSurfaceVariant">
-						{t("table.runningTotal", { count: orderCount })}
-					</AppText>
+					<Caption>{t("table.runningTotal", { count: orderCount })}</Caption>
 					<AppText variant="subtitle">
 						{formatKrw(totalKrw)}
 						<AppText

@@ -1,8 +1,7 @@
-import { MenuCategory } from "@hanjari/functions/domain/enums";
-import { groupBy } from "es-toolkit";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
+import { listMenuSections } from "../../../utils/menuSections";
 import { SPACING } from "../../../utils/styles/theme";
 import Card from "../../common/Card";
 import Chip from "../../common/Chip";
@@ -12,14 +11,12 @@ import TableMenuRow from "./TableMenuRow";
 const TableMenu = ({ menuItems }) => {
 	const { t } = useTranslation();
 	const [selectedCategory, setSelectedCategory] = useState(null);
-	const itemsByCategory = groupBy(menuItems, ({ category }) => category);
-	const categories = Object.values(MenuCategory).filter(
-		(category) => category in itemsByCategory,
-	);
-	const selectedItems = itemsByCategory[selectedCategory];
+	const sections = listMenuSections(menuItems);
+	const selectedItems = sections.find(
+		({ category }) => category === selectedCategory,
+	)?.menuItems;
 	const visibleItems =
-		selectedItems ??
-		categories.flatMap((category) => itemsByCategory[category]);
+		selectedItems ?? sections.flatMap((section) => section.menuItems);
 
 	if (menuItems.length === 0) {
 		return (
@@ -44,7 +41,7 @@ const TableMenu = ({ menuItems }) => {
 					isSelected={!selectedItems}
 					onPress={() => setSelectedCategory(null)}
 				/>
-				{categories.map((category) => (
+				{sections.map(({ category }) => (
 					<Chip
 						key={category}
 						label={t(`menuCategories.${category}`)}

@@ -1,4 +1,4 @@
-import AppText from "../common/AppText";
+import AppText from "./AppText";
 
 const SectionTitle = (textProps) => (
 	<AppText variant="subtitle" role="heading" {...textProps} />
