@@ -9,7 +9,7 @@ import { LocationStatus } from "../../src/utils/locationStatus";
 import { accountChooser } from "./accountChooser";
 import { services } from "./services";
 
-const { auth, firestore, location, network } = services;
+const { auth, firestore, location, network, pushService } = services;
 
 /** What the screenshot script calls inside the page. */
 export const automation = {
@@ -22,6 +22,7 @@ export const automation = {
 		await enableNetwork(firestore);
 		network.setOnline(true);
 		location.setStatus(LocationStatus.PERMISSION_DENIED);
+		pushService.setPermission(true);
 	},
 	getRouteName: () =>
 		navigationRef.isReady() ? navigationRef.getCurrentRoute()?.name : null,
@@ -35,6 +36,7 @@ export const automation = {
 	setOnline: network.setOnline,
 	setPosition: location.setPosition,
 	setLocationStatus: location.setStatus,
+	setPushPermission: pushService.setPermission,
 	returnToForeground: () => focusManager.onFocus(),
 	hideToast: () => Toast.hide(),
 	countFetchingQueries: () => queryClient.isFetching(),

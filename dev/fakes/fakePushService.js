@@ -4,9 +4,11 @@ import { httpsCallable } from "firebase/functions";
 export const createFakePushService = ({ functions, token }) => {
 	const handlers = new Set();
 	let launchMessage = null;
+	let hasPermission = true;
 
 	return {
-		register: async () => ({ platform: "android", token }),
+		register: async () =>
+			hasPermission ? { platform: "android", token } : null,
 		unregister: async () => {},
 		onTokenChange: () => () => {},
 		onMessage: (handler) => {
@@ -16,6 +18,9 @@ export const createFakePushService = ({ functions, token }) => {
 			return () => handlers.delete(handler);
 		},
 
+		setPermission: (isGranted) => {
+			hasPermission = isGranted;
+		},
 		/** Resolves to the recorded `{ title, body, payload, isSilent }` messages. */
 		listMessages: async () =>
 			(await httpsCallable(functions, "devListPushMessages")({ token })).data,
