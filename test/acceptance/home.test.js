@@ -42,7 +42,7 @@ const TWO_STATIONS = [
 const openHome = async (barSpecs) => {
 	const bars = await seedBarsNearStations(app, barSpecs);
 	await app.launchAs(await app.seedGuest());
-	await screen.findByText(/^A seat tonight \d/);
+	await screen.findByText(/^Bars tonight \d/);
 	return bars;
 };
 

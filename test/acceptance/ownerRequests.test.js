@@ -79,7 +79,7 @@ describe("requests", () => {
 
 		await app.setNow(getFridayTime("17:20:01"));
 
-		expect(await screen.findByText(/^9:\d\d left$/)).toBeOnTheScreen();
+		expect(await screen.findByText(/^9m \d+s left$/)).toBeOnTheScreen();
 	});
 
 	test("ends the countdown at the deadline", async () => {
