@@ -29,6 +29,7 @@ const styles = StyleSheet.create({
 		flexDirection: "row",
 		alignItems: "center",
 		gap: SPACING.md,
+		paddingVertical: SPACING.sm,
 	},
 	label: { flex: 1 },
 });

@@ -10,6 +10,7 @@ const EmptyState = ({
 	title,
 	message,
 	actionLabel,
+	actionVariant,
 	onAction,
 }) => (
 	<Stack gap="lg" style={styles.container}>
@@ -27,6 +28,7 @@ const EmptyState = ({
 		{onAction && (
 			<Button
 				label={actionLabel}
+				variant={actionVariant}
 				isCompact
 				onPress={() => onAction()}
 				style={styles.action}

@@ -23,7 +23,7 @@ const createStyles = (colors) =>
 			gap: SPACING.sm,
 			paddingHorizontal: SPACING.gutter,
 			paddingTop: SPACING.md,
-			borderTopWidth: StyleSheet.hairlineWidth,
+			borderTopWidth: 1,
 			borderColor: colors.border,
 			backgroundColor: colors.surface,
 			boxShadow: `0 -2px 10px ${colors.shadow}`,

@@ -35,7 +35,7 @@ const styles = StyleSheet.create({
 		flexShrink: 1,
 		overflow: "hidden",
 		paddingHorizontal: SPACING.gutter,
-		paddingVertical: SPACING.sm,
+		paddingVertical: SPACING.md,
 	},
 });
 

@@ -14,12 +14,8 @@ const OfflineBanner = () => {
 
 	return (
 		<Row gap="sm" accessible role="alert" style={styles.banner}>
-			<Icon name="cloud-offline-outline" size={16} color="onInverseSurface" />
-			<AppText
-				variant="captionStrong"
-				color="onInverseSurface"
-				style={styles.text}
-			>
+			<Icon name="cloud-offline-outline" size={16} color="warning" />
+			<AppText variant="captionStrong" color="warning" style={styles.text}>
 				{t("common.offlineBanner")}
 			</AppText>
 		</Row>
@@ -32,7 +28,7 @@ const createStyles = (colors) =>
 			justifyContent: "center",
 			paddingHorizontal: SPACING.gutter,
 			paddingVertical: SPACING.sm,
-			backgroundColor: colors.inverseSurface,
+			backgroundColor: colors.warningContainer,
 		},
 		text: { flexShrink: 1 },
 	});

@@ -51,7 +51,7 @@ const createStyles = (colors) =>
 			borderRadius: 9,
 		},
 		selected: {
-			backgroundColor: colors.surface,
+			backgroundColor: colors.raisedSurface,
 			boxShadow: `0 1px 3px ${colors.shadow}`,
 		},
 	});

@@ -3,9 +3,13 @@ import { SPACING, useStyles } from "../../utils/styles/theme";
 import AppText from "./AppText";
 import Touchable from "./Touchable";
 
+// More tabs fit a 320 pt phone only at the widths of their labels.
+const MAX_EQUAL_TAB_COUNT = 3;
+
 /** Underlined tabs inside a screen. `options` is an array of `{ value, label }`. */
 const TabStrip = ({ options, value, onChange, style }) => {
 	const styles = useStyles(createStyles);
+	const hasEqualWidths = options.length <= MAX_EQUAL_TAB_COUNT;
 	return (
 		<View role="tablist" style={[styles.strip, style]}>
 			{options.map((option) => {
@@ -16,7 +20,11 @@ const TabStrip = ({ options, value, onChange, style }) => {
 						role="tab"
 						aria-selected={isSelected}
 						onPress={() => onChange(option.value)}
-						style={[styles.tab, isSelected && styles.selected]}
+						style={[
+							styles.tab,
+							hasEqualWidths && styles.equalTab,
+							isSelected && styles.selected,
+						]}
 					>
 						<AppText
 							variant={isSelected ? "bodyStrong" : "body"}
@@ -51,6 +59,7 @@ const createStyles = (colors) =>
 			borderBottomWidth: 2,
 			borderColor: colors.transparent,
 		},
+		equalTab: { flexBasis: 0 },
 		selected: { borderColor: colors.primary },
 	});
 

@@ -21,15 +21,20 @@ const VARIANTS = {
 		labelProps: { variant: "bodyStrong" },
 		valueProps: { variant: "title" },
 	},
+	voidTotal: {
+		labelProps: { variant: "bodyStrong", color: "onSurfaceVariant" },
+		valueProps: { variant: "title", color: "onSurfaceVariant" },
+		valueStyle: { textDecorationLine: "line-through" },
+	},
 };
 
 /** A label and its value, which moves to the next line when both do not fit. */
 const ValueRow = ({ label, value, variant = "regular" }) => {
-	const { labelProps, valueProps } = VARIANTS[variant];
+	const { labelProps, valueProps, valueStyle } = VARIANTS[variant];
 	return (
 		<Row isWrapping accessible style={styles.row}>
 			<AppText {...labelProps}>{label}</AppText>
-			<AppText {...valueProps} style={styles.value}>
+			<AppText {...valueProps} style={[styles.value, valueStyle]}>
 				{value}
 			</AppText>
 		</Row>

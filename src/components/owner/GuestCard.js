@@ -16,7 +16,7 @@ import ReservationHeading from "./ReservationHeading";
 
 const TONE_BY_STATUS = {
 	[ReservationStatus.REQUESTED]: "primary",
-	[ReservationStatus.CONFIRMED]: "primary",
+	[ReservationStatus.CONFIRMED]: "success",
 	[ReservationStatus.CANCEL_REQUESTED]: "warning",
 	[ReservationStatus.CHECKED_IN]: "success",
 };

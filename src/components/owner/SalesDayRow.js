@@ -1,7 +1,10 @@
 import { compact } from "es-toolkit";
 import { useTranslation } from "react-i18next";
 import { formatDate, formatKrw } from "../../utils/formatters";
+import AppText from "../common/AppText";
+import Icon from "../common/Icon";
 import ListRow from "../common/ListRow";
+import Row from "../common/Row";
 
 const SalesDayRow = ({ day, onPress }) => {
 	const { t } = useTranslation();
@@ -16,7 +19,12 @@ const SalesDayRow = ({ day, onPress }) => {
 		<ListRow
 			title={formatDate(businessDate)}
 			subtitle={details.join(" · ")}
-			value={formatKrw(salesKrw)}
+			trailing={
+				<Row gap="md">
+					<AppText variant="bodyStrong">{formatKrw(salesKrw)}</AppText>
+					<Icon name="chevron-forward" size={18} color="outline" />
+				</Row>
+			}
 			onPress={onPress}
 		/>
 	);

@@ -15,6 +15,7 @@ import {
 	useMarkNotificationsRead,
 	useNotifications,
 } from "../../queries/notifications";
+import { usePushDevice } from "../../queries/pushTokens";
 import { isNotificationUnread } from "../../utils/notifications";
 
 const useMarkReadWhileVisible = (latestNotification, readAt) => {
@@ -36,6 +37,7 @@ const NotificationsScreen = () => {
 	const { notificationsReadAt } = useAccount().user;
 	const now = useNow();
 	const notificationsQuery = useNotifications();
+	const isPushDenied = usePushDevice() === null;
 	// The unread marks stay until the guest leaves the screen.
 	const [initialReadAt] = useState(notificationsReadAt);
 	useMarkReadWhileVisible(notificationsQuery.data?.[0], notificationsReadAt);
@@ -45,7 +47,7 @@ const NotificationsScreen = () => {
 			<QueryList
 				query={notificationsQuery}
 				skeleton={<ListSkeleton thumbnailSize={36} />}
-				ListHeaderComponent={PushPermissionNotice}
+				ListHeaderComponent={isPushDenied ? PushPermissionNotice : null}
 				renderItem={({ item }) => (
 					<NotificationCard
 						notification={item}

@@ -1,4 +1,6 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import ListSkeleton from "../../components/common/ListSkeleton";
 import QueryList from "../../components/common/QueryList";
 import Screen from "../../components/common/Screen";
 import ScreenHeader from "../../components/common/ScreenHeader";
@@ -6,6 +8,7 @@ import FindBarEmptyState from "../../components/guest/FindBarEmptyState";
 import PointEntryCard from "../../components/guest/myPage/PointEntryCard";
 import PointsBalanceCard from "../../components/guest/myPage/PointsBalanceCard";
 import { usePointEntries } from "../../queries/pointEntries";
+import { SPACING } from "../../utils/styles/theme";
 
 const PointsScreen = () => {
 	const { t } = useTranslation();
@@ -17,6 +20,14 @@ const PointsScreen = () => {
 				testID="point-entries"
 				query={entriesQuery}
 				renderItem={({ item }) => <PointEntryCard entry={item} />}
+				skeleton={
+					<>
+						<View style={styles.balance}>
+							<PointsBalanceCard />
+						</View>
+						<ListSkeleton />
+					</>
+				}
 				ListHeaderComponent={<PointsBalanceCard />}
 				emptyState={
 					<FindBarEmptyState
@@ -29,5 +40,9 @@ const PointsScreen = () => {
 		</Screen>
 	);
 };
+
+const styles = StyleSheet.create({
+	balance: { paddingHorizontal: SPACING.gutter, paddingTop: SPACING.md },
+});
 
 export default PointsScreen;

@@ -1,3 +1,4 @@
+import { isSuspended } from "@hanjari/functions/domain/suspension";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import EmptyState from "../../components/common/EmptyState";
@@ -8,6 +9,8 @@ import TabHeader from "../../components/common/TabHeader";
 import TabStrip from "../../components/common/TabStrip";
 import ReservationCard from "../../components/guest/reservations/ReservationCard";
 import SuspensionNotice from "../../components/guest/SuspensionNotice";
+import { useAccount } from "../../context/AccountContext";
+import { useNow } from "../../queries/clock";
 import {
 	useActiveReservations,
 	usePastReservations,
@@ -16,6 +19,7 @@ import {
 const ReservationsScreen = ({ navigation }) => {
 	const { t } = useTranslation();
 	const [tab, setTab] = useState("upcoming");
+	const hasSuspension = isSuspended(useAccount().user, useNow());
 	// Both lists load at once, so that both are saved for offline use.
 	const queryByTab = {
 		upcoming: useActiveReservations(),
@@ -37,7 +41,7 @@ const ReservationsScreen = ({ navigation }) => {
 				testID="reservation-list"
 				query={queryByTab[tab]}
 				skeleton={<ListSkeleton thumbnailSize={72} />}
-				ListHeaderComponent={SuspensionNotice}
+				ListHeaderComponent={hasSuspension ? SuspensionNotice : null}
 				renderItem={({ item }) => <ReservationCard reservation={item} />}
 				emptyState={
 					<EmptyState

@@ -63,6 +63,7 @@ const TableSessionScreen = ({ navigation, route }) => {
 						title={t("table.closedTitle")}
 						message={t("table.closedMessage")}
 						actionLabel={t("table.viewReceipt")}
+						actionVariant="secondary"
 						onAction={openReceipt}
 					/>
 					<WriteReviewFooter session={session} />

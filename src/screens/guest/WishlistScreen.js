@@ -38,7 +38,7 @@ const WishlistScreen = ({ navigation }) => {
 			illustration="heart"
 			title={t("wishlist.emptyTitle")}
 			message={t("wishlist.emptyMessage")}
-			actionLabel={t("wishlist.browse")}
+			actionLabel={t("reservations.findBar")}
 			onAction={() => navigation.navigate("Home")}
 		/>
 	);

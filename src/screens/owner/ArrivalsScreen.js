@@ -16,7 +16,6 @@ import TableCard from "../../components/owner/TableCard";
 import { useSelectedRecord } from "../../components/owner/useSelectedRecord";
 import { useBusinessDate } from "../../context/owner/OwnBarContext";
 import { useBarReservations } from "../../queries/barReservations";
-import { SPACING } from "../../utils/styles/theme";
 
 const ILLUSTRATION_BY_GROUP = {
 	today: "moon",
@@ -86,7 +85,6 @@ const ArrivalsScreen = ({ navigation, route }) => {
 					/>
 				}
 				renderItem={rendererByGroup[groupName]}
-				contentContainerStyle={{ paddingTop: SPACING.md }}
 			/>
 			{seating.record && (
 				<OpenTableSheet

@@ -11,7 +11,7 @@ export const SCROLL_CONTENT_STYLE = {
 	flexGrow: 1,
 	gap: SPACING.md,
 	paddingHorizontal: SPACING.gutter,
-	paddingTop: SPACING.sm,
+	paddingTop: SPACING.md,
 	paddingBottom: SPACING.xl,
 };
 

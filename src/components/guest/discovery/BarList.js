@@ -77,7 +77,7 @@ const BarList = ({
 
 const styles = StyleSheet.create({
 	// ListSkeleton brings the padding that the list already has.
-	skeleton: { marginHorizontal: -SPACING.gutter, marginTop: -SPACING.sm },
+	skeleton: { marginHorizontal: -SPACING.gutter, marginTop: -SPACING.md },
 });
 
 export default BarList;

@@ -3,16 +3,15 @@ import { StyleSheet } from "react-native";
 import { useBarFilter } from "../../../context/guest/BarFilterContext";
 import { formatStationName } from "../../../utils/formatters";
 import { SPACING } from "../../../utils/styles/theme";
+import AppText from "../../common/AppText";
 import Row from "../../common/Row";
-import Skeleton from "../../common/Skeleton";
 import NotificationButton from "../notifications/NotificationButton";
 import StationChip from "./StationChip";
 
 const MAX_HEADLINE_LENGTH = 17;
 
 const HomeHeader = () => {
-	// formatStationName depends on the language.
-	useTranslation();
+	const { t } = useTranslation();
 	const { station } = useBarFilter();
 
 	return (
@@ -27,7 +26,9 @@ const HomeHeader = () => {
 					}
 				/>
 			) : (
-				<Skeleton width={160} height={26} />
+				<AppText variant="headline" role="heading">
+					{t("common.appName")}
+				</AppText>
 			)}
 			<NotificationButton />
 		</Row>

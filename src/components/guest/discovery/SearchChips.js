@@ -11,6 +11,15 @@ import { useOptionSheet } from "../../common/useOptionSheet";
 
 const MAX_PRICE_OPTIONS_KRW = [15_000, 20_000, 30_000, 40_000, 50_000, 100_000];
 
+const formatMaxPrice = (t, priceKrw) => {
+	if (!priceKrw) return t("search.anyPrice");
+	// A price band such as 만원대 ends one won below a round amount.
+	const isBandEnd = (priceKrw + 1) % 1000 === 0;
+	return isBandEnd
+		? t("search.underPrice", { price: formatKrw(priceKrw + 1) })
+		: t("search.upToPrice", { price: formatKrw(priceKrw) });
+};
+
 const CriterionChip = ({ title, label, value, onPress }) => (
 	<Chip
 		label={label}
@@ -62,11 +71,7 @@ const SearchChips = ({ criteria, onEdit }) => {
 				title={t("search.maxPrice")}
 				value={criteria.maxPriceKrw}
 				options={MAX_PRICE_OPTIONS_KRW}
-				formatValue={(priceKrw) =>
-					priceKrw
-						? t("search.upToPrice", { price: formatKrw(priceKrw) })
-						: t("search.anyPrice")
-				}
+				formatValue={(priceKrw) => formatMaxPrice(t, priceKrw)}
 				onChange={(maxPriceKrw) => onEdit({ maxPriceKrw })}
 			/>
 			<OptionChip

@@ -4,12 +4,10 @@ import {
 } from "@hanjari/functions/domain/barSearch";
 import { memo, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 import { useBarFilter } from "../../../context/guest/BarFilterContext";
 import { useCatalog } from "../../../queries/catalog";
 import { useNow } from "../../../queries/clock";
 import { useStation } from "../../../queries/stations";
-import { SPACING } from "../../../utils/styles/theme";
 import EmptyState from "../../common/EmptyState";
 import BarList from "./BarList";
 import BarListHeading from "./BarListHeading";
@@ -73,13 +71,8 @@ const SearchResults = ({ text, ...criteria }) => {
 					message={t("search.emptyMessage")}
 				/>
 			}
-			contentContainerStyle={styles.content}
 		/>
 	);
 };
-
-const styles = StyleSheet.create({
-	content: { paddingTop: SPACING.md },
-});
 
 export default memo(SearchResults);

@@ -73,21 +73,20 @@ const CheckoutSummary = ({ cart, payment, pointsBalance }) => {
 					isOn={cart.shouldSpendPoints}
 				/>
 			)}
-			<Row gap="md">
-				<DefaultCardButton pointsEarned={payment.pointsEarned} />
-				<Touchable
-					aria-label={t("cart.open", { itemCount, amount })}
-					onPress={() => setIsCartOpen(true)}
-					style={styles.button}
-				>
-					<Icon
-						name={itemCount > 0 ? "cart" : "cart-outline"}
-						color="primary"
-					/>
-					<AppText variant="title">{amount}</AppText>
-					<Icon name="chevron-up" size={16} color="outline" />
-				</Touchable>
-			</Row>
+			{itemCount > 0 && (
+				<Row gap="md">
+					<DefaultCardButton pointsEarned={payment.pointsEarned} />
+					<Touchable
+						aria-label={t("cart.open", { itemCount, amount })}
+						onPress={() => setIsCartOpen(true)}
+						style={styles.button}
+					>
+						<Icon name="cart" color="primary" />
+						<AppText variant="title">{amount}</AppText>
+						<Icon name="chevron-up" size={16} color="outline" />
+					</Touchable>
+				</Row>
+			)}
 			{isCartOpen && <CartSheet onClose={() => setIsCartOpen(false)} />}
 		</View>
 	);

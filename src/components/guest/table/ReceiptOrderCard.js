@@ -16,6 +16,8 @@ import OrderProblemCaption from "./OrderProblemCaption";
 import PaymentBreakdown from "./PaymentBreakdown";
 import RefillCartChip from "./RefillCartChip";
 
+const UNCHARGED_STATUSES = [OrderStatus.FAILED, OrderStatus.REFUNDED];
+
 const ReceiptOrderCard = ({ order, isTableOpen }) => {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
@@ -37,7 +39,9 @@ const ReceiptOrderCard = ({ order, isTableOpen }) => {
 				<ValueRow
 					label={t("receipt.total")}
 					value={formatKrw(order.totalKrw)}
-					variant="total"
+					variant={
+						UNCHARGED_STATUSES.includes(order.status) ? "voidTotal" : "total"
+					}
 				/>
 				{order.status === OrderStatus.PAID && (
 					<PaymentBreakdown payment={order} />

@@ -23,7 +23,7 @@ const TableSkeleton = () => (
 );
 
 const styles = StyleSheet.create({
-	header: { paddingHorizontal: SPACING.gutter, paddingVertical: SPACING.sm },
+	header: { paddingHorizontal: SPACING.gutter, paddingTop: SPACING.md },
 });
 
 export default TableSkeleton;
