@@ -2,13 +2,14 @@ import { MAX_SEARCH_TEXT_LENGTH } from "@hanjari/functions/domain/limits";
 import { isSearchTextTooLong } from "@hanjari/functions/domain/searchQuery";
 import { useDeferredValue, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, StyleSheet } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import BackButton from "../../components/common/BackButton";
 import EmptyState from "../../components/common/EmptyState";
 import Row from "../../components/common/Row";
 import Screen from "../../components/common/Screen";
 import Stack from "../../components/common/Stack";
+import { useBottomInset } from "../../components/common/useBottomInset";
 import SearchChips from "../../components/guest/discovery/SearchChips";
 import SearchExamples from "../../components/guest/discovery/SearchExamples";
 import SearchInput from "../../components/guest/discovery/SearchInput";
@@ -19,6 +20,7 @@ import { SPACING, useStyles } from "../../utils/styles/theme";
 const SearchScreen = () => {
 	const { t } = useTranslation();
 	const styles = useStyles(createStyles);
+	const bottomInset = useBottomInset();
 	const [typedText, setTypedText] = useState("");
 	// The field shows each keystroke before the results follow it.
 	const text = useDeferredValue(typedText.trim());
@@ -65,6 +67,7 @@ const SearchScreen = () => {
 				)}
 				{hasQuery && <SearchResults text={text} {...criteria} />}
 			</KeyboardAvoidingView>
+			<View style={[styles.homeBarFill, { height: bottomInset }]} />
 		</Screen>
 	);
 };
@@ -77,6 +80,13 @@ const createStyles = (colors) =>
 			paddingVertical: SPACING.sm,
 		},
 		body: { flex: 1, backgroundColor: colors.background },
+		homeBarFill: {
+			position: "absolute",
+			left: 0,
+			right: 0,
+			bottom: 0,
+			backgroundColor: colors.background,
+		},
 	});
 
 export default SearchScreen;

@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import BarPhoto from "../../common/BarPhoto";
 import Card from "../../common/Card";
 import ListRow from "../../common/ListRow";
@@ -8,7 +9,7 @@ import WishlistButton from "../WishlistButton";
 const UnlistedBarCard = ({ barId }) => {
 	const { t } = useTranslation();
 	return (
-		<Card isList>
+		<Card isList style={styles.card}>
 			<ListRow
 				leading={<BarPhoto photoId={null} size={44} />}
 				title={t("wishlist.unlistedTitle")}
@@ -18,5 +19,9 @@ const UnlistedBarCard = ({ barId }) => {
 		</Card>
 	);
 };
+
+const styles = StyleSheet.create({
+	card: { paddingRight: 0 },
+});
 
 export default UnlistedBarCard;
