@@ -7,7 +7,7 @@ import { useServices } from "../context/ServicesContext";
 export const useIsOnline = () =>
 	useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
 
-const useIsInForeground = () =>
+export const useIsInForeground = () =>
 	useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
 
 /** Tells react-query and Firestore when the app is online and in the foreground. */

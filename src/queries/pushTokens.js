@@ -2,7 +2,7 @@ import { useMutation, useQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { queryClient } from "../config/queryClient";
 import { useServices } from "../context/ServicesContext";
-import { useIsOnline } from "./connection";
+import { useIsInForeground, useIsOnline } from "./connection";
 import { callFunction, useCallable } from "./writes";
 
 const DEVICE_QUERY_KEY = ["pushDevice"];
@@ -41,6 +41,7 @@ export const usePushTokenSync = ({ shouldPrompt }) => {
 	const { pushService } = useServices();
 	const device = usePushDevice();
 	const isOnline = useIsOnline();
+	const isInForeground = useIsInForeground();
 	const { mutate: requestPermission } = useRequestPushPermission();
 	const { mutate: registerToken } = useCallable(
 		"registerPushToken",
@@ -53,9 +54,10 @@ export const usePushTokenSync = ({ shouldPrompt }) => {
 		if (shouldPrompt) requestPermission();
 	}, [shouldPrompt, requestPermission]);
 
+	// Repeated on each return from the background, which also retries a failed call.
 	useEffect(() => {
-		if (device && isOnline) registerToken(device);
-	}, [device, isOnline, registerToken]);
+		if (device && isOnline && isInForeground) registerToken(device);
+	}, [device, isOnline, isInForeground, registerToken]);
 };
 
 /** Returns an async function that deletes this phone's token on the server. */

@@ -1,3 +1,4 @@
+import { focusManager } from "@tanstack/react-query";
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { queryClient } from "../../src/config/queryClient";
 import { navigationRef } from "../../src/navigation/navigationRef";
@@ -115,6 +116,23 @@ test("keeps the nearest station when a later position times out", async () => {
 	await pressButton("Close");
 
 	expect(screen.getByText("Gangnam")).toBeOnTheScreen();
+});
+
+test("registers a missing push token on a return from the background", async () => {
+	const waitForPushToken = () =>
+		waitFor(async () =>
+			expect(await app.listRecords("pushTokens")).toHaveLength(1),
+		);
+	const guest = await app.seedGuest();
+	await app.launchAs(guest);
+	await waitForPushToken();
+	await act(async () => focusManager.setFocused(false));
+	const { token } = await app.services.pushService.register();
+	await app.callAs(guest, "unregisterPushToken", { token });
+
+	await act(async () => focusManager.setFocused(true));
+
+	await waitForPushToken();
 });
 
 test("switches an owner to guest mode to find a bar", async () => {
