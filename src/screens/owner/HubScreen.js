@@ -3,9 +3,9 @@ import Row from "../../components/common/Row";
 import Screen from "../../components/common/Screen";
 import ScrollContent from "../../components/common/ScrollContent";
 import GuestModeButton from "../../components/owner/GuestModeButton";
-import HubTile from "../../components/owner/HubTile";
+import HubTile from "../../components/owner/hub/HubTile";
+import { useHubTiles } from "../../components/owner/hub/useHubTiles";
 import OwnerHeader from "../../components/owner/OwnerHeader";
-import { useHubTiles } from "../../components/owner/useHubTiles";
 
 const HubScreen = ({ navigation }) => {
 	const { t } = useTranslation();

@@ -3,7 +3,7 @@ import EmptyState from "../../components/common/EmptyState";
 import QueryList from "../../components/common/QueryList";
 import Screen from "../../components/common/Screen";
 import ScreenHeader from "../../components/common/ScreenHeader";
-import MenuCategoryCard from "../../components/owner/MenuCategoryCard";
+import MenuCategoryCard from "../../components/owner/hub/MenuCategoryCard";
 import QueueSkeleton from "../../components/owner/QueueSkeleton";
 import { useOwnBar } from "../../context/owner/OwnBarContext";
 import { useMenuItems } from "../../queries/bars";

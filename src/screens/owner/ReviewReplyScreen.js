@@ -4,7 +4,7 @@ import ListSkeleton from "../../components/common/ListSkeleton";
 import QueryFallback from "../../components/common/QueryFallback";
 import Screen from "../../components/common/Screen";
 import ScreenHeader from "../../components/common/ScreenHeader";
-import ReviewReplyForm from "../../components/owner/ReviewReplyForm";
+import ReviewReplyForm from "../../components/owner/hub/ReviewReplyForm";
 import { usePublicReview } from "../../queries/barReviews";
 
 const ReviewReplyScreen = ({ navigation, route }) => {

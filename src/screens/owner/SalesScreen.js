@@ -10,10 +10,10 @@ import Screen from "../../components/common/Screen";
 import ScreenHeader from "../../components/common/ScreenHeader";
 import ScrollContent from "../../components/common/ScrollContent";
 import SectionTitle from "../../components/common/SectionTitle";
-import SalesChart from "../../components/owner/SalesChart";
-import SalesDayRow from "../../components/owner/SalesDayRow";
-import SalesSkeleton from "../../components/owner/SalesSkeleton";
-import SalesSummary from "../../components/owner/SalesSummary";
+import SalesChart from "../../components/owner/sales/SalesChart";
+import SalesDayRow from "../../components/owner/sales/SalesDayRow";
+import SalesSkeleton from "../../components/owner/sales/SalesSkeleton";
+import SalesSummary from "../../components/owner/sales/SalesSummary";
 import { useBusinessDate } from "../../context/owner/OwnBarContext";
 import { useDailySales } from "../../queries/dailySales";
 

@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import EmptyState from "../../components/common/EmptyState";
 import Screen from "../../components/common/Screen";
 import ScreenHeader from "../../components/common/ScreenHeader";
-import WalkInPlanner from "../../components/owner/WalkInPlanner";
+import WalkInPlanner from "../../components/owner/walkIns/WalkInPlanner";
 import { useOwnBar } from "../../context/owner/OwnBarContext";
 import { useNow } from "../../queries/clock";
 
