@@ -6,7 +6,7 @@ import iosPreset from "jest-expo/ios/jest-preset.js";
 const ES_MODULE_PACKAGES =
 	"supercluster|kdbush|geojson-vt|pbf|@mapbox|superjson|copy-anything|is-what";
 const REACT_NATIVE_PACKAGES =
-	"@?react-native|@?expo|@react-navigation|@?firebase|@shopify/flash-list|@maplibre|standard-navigation";
+	"@?react-native|@?expo|@react-navigation|@?firebase|@maplibre|standard-navigation";
 
 const createNodeProject = (displayName, testMatch, options) => ({
 	displayName,

@@ -128,7 +128,7 @@ describe("details", () => {
 
 	test("moves the bar 50 m on a click at the edge of the check-in circle", async () => {
 		const bar = await openBar();
-		await office.page.locator(".map").hover();
+		await office.page.locator(".map[aria-busy=false]").hover();
 		const { x, y, height } = await office.page
 			.locator(".check-in-circle")
 			.boundingBox();
