@@ -57,7 +57,7 @@ const seedSale = async (
 const seedTables = async (
 	phone,
 	{ seedTableOf, seedServiceCall },
-	[highball, sake, skewers, sushi, soda],
+	[highball, sake, skewers, , soda],
 ) => {
 	const table = await seedTableOf("김하늘", "3", {
 		startAt: getFridayTime("20:30"),
@@ -76,7 +76,7 @@ const seedTables = async (
 	});
 
 	await seedSale(phone, table, [sake], { servedAt: getFridayTime("20:40") });
-	await seedSale(phone, pairTable, [{ ...highball, qty: 4 }, sushi], {
+	await seedSale(phone, pairTable, [{ ...highball, qty: 4 }, skewers], {
 		servedAt: getFridayTime("19:45"),
 	});
 	await seedSale(phone, pairTable, [{ ...sake, qty: 2 }], {

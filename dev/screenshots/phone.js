@@ -58,6 +58,7 @@ export const openPhone = async (browser, backend) => {
 	};
 
 	const resetScene = async () => {
+		await page.unrouteAll();
 		await callApp("resetApp");
 		await backend.resetBackend();
 		await callApp("returnToForeground");

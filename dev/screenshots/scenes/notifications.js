@@ -36,3 +36,9 @@ export const captureNotifications = async (phone) => {
 	await phone.captureOffline("notifications/offline");
 	await phone.captureReload("notifications/list", ["notifications"]);
 };
+
+export const capturePushDisabled = async (phone) => {
+	await phone.callApp("setPushPermission", false);
+	await phone.signInAs(await phone.seedGuest(), "Notifications");
+	await phone.captureScreen("notifications/push-disabled");
+};

@@ -52,15 +52,24 @@ export const captureTable = async (phone) => {
 
 export const capturePayment = async (phone) => {
 	await openTableWithCart(phone);
-	const routePromise = new Promise((resolve) =>
-		phone.page.route("**/payOrder", resolve, { times: 1 }),
-	);
-	await dragSlider(phone.page);
-	const pendingRoute = await routePromise;
-	await phone.captureScreen("table/paying");
+	const pendingRoutes = [];
+	await phone.page.route("**/payOrder", (route) => pendingRoutes.push(route));
 
-	await pendingRoute.continue();
+	// The thumb keeps its offset when the track is resized, so each variant swipes.
+	const restartPayment = async () => {
+		await pendingRoutes.pop()?.abort();
+		await phone.waitUntilStable();
+		await Promise.all([
+			phone.page.waitForRequest("**/payOrder"),
+			dragSlider(phone.page),
+		]);
+		await phone.callApp("hideToast");
+	};
+	await phone.captureScreen("table/paying", { restoreState: restartPayment });
+
+	await pendingRoutes.pop().continue();
 	await phone.waitForText("Your order is on its way");
+	await phone.callApp("hideToast");
 	await phone.captureScreen("table/paid");
 };
 
@@ -175,5 +184,7 @@ export const captureTableLoading = async (phone) => {
 	await phone.captureFirstLoad("table/table", "TableSession", params);
 	await phone.openRoute("Receipt", params);
 	await phone.captureReload("table/receipt", ["orders"]);
-	await phone.captureFirstLoad("table/review", "ReviewComposer", params);
+	await phone.captureFirstLoad("table/review", "ReviewComposer", {
+		reservationId: "stalled",
+	});
 };
