@@ -96,9 +96,9 @@
 		font-weight: 600;
 
 		&:has(:checked) {
-			background: var(--surface);
+			background: light-dark(var(--surface), var(--primary-container));
 			color: var(--primary);
-			box-shadow: 0 0 0 1px var(--border);
+			box-shadow: 0 0 0 1px light-dark(var(--border), var(--outline));
 		}
 	}
 }
