@@ -45,7 +45,8 @@ export const captureMembers = async (office) => {
 		suspendedUntil: getSaturdayTime("20:30"),
 	});
 	await office.seedOwner(bar, { displayName: "박도윤" });
-	await office.seedUser({ displayName: null, status: "withdrawn" });
+	const formerMember = await office.seedUser({ status: "withdrawn" });
+	await office.updateRecord(`users/${formerMember.id}`, { displayName: null });
 	await office.seedReservation(guest, bar, { status: "noShow" });
 	await office.seedReservation(guest, bar, {
 		status: "noShow",
