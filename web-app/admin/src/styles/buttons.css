@@ -96,9 +96,9 @@
 		font-weight: 600;
 
 		&:has(:checked) {
-			background: light-dark(var(--surface), var(--primary-container));
+			background: var(--raised-surface);
 			color: var(--primary);
-			box-shadow: 0 0 0 1px light-dark(var(--border), var(--outline));
+			box-shadow: 0 0 0 1px var(--border);
 		}
 	}
 }
