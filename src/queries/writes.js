@@ -1,12 +1,7 @@
 import { onlineManager, useMutation } from "@tanstack/react-query";
 import { isEqual, withTimeout } from "es-toolkit";
 import { randomUUID } from "expo-crypto";
-import {
-	doc,
-	getDocFromServer,
-	runTransaction,
-	serverTimestamp,
-} from "firebase/firestore";
+import { doc, runTransaction, serverTimestamp } from "firebase/firestore";
 import { httpsCallable } from "firebase/functions";
 import { useRef } from "react";
 import { useServices } from "../context/ServicesContext";
@@ -57,7 +52,10 @@ export const createDocumentOnce = async (firestore, path, fields) => {
 		return true;
 	} catch (error) {
 		if (error.code !== "permission-denied") throw error;
-		const snapshot = await getDocFromServer(documentRef);
+		// Unlike getDoc, a transaction works while the listeners are disconnected.
+		const snapshot = await runClientTransaction(firestore, (transaction) =>
+			transaction.get(documentRef),
+		);
 		if (!snapshot.exists()) throw error;
 		return false;
 	}
