@@ -39,6 +39,12 @@ export const formatDayAndTime = (instant) =>
 export const formatPartySize = (partySize) =>
 	i18n.t("common.partySize", { count: partySize });
 
+/** Korean adds a counter word only after a number. */
+export const formatSeat = (seatLabel) =>
+	i18n.t(/^\d+$/.test(seatLabel) ? "common.numberedSeat" : "common.namedSeat", {
+		seatLabel,
+	});
+
 export const formatElapsedTime = (instant, now) => {
 	const minuteCount = Math.floor((now - instant) / MINUTE_MS);
 	const hourCount = Math.floor(minuteCount / 60);

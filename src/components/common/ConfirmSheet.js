@@ -8,6 +8,7 @@ const ConfirmSheet = ({
 	title,
 	message,
 	confirmLabel,
+	dismissLabel,
 	variant = "destructive",
 	isLoading,
 	onConfirm,
@@ -23,7 +24,11 @@ const ConfirmSheet = ({
 				isLoading={isLoading}
 				onPress={() => onConfirm()}
 			/>
-			<Button label={t("common.notNow")} variant="text" onPress={onClose} />
+			<Button
+				label={dismissLabel ?? t("common.notNow")}
+				variant="text"
+				onPress={onClose}
+			/>
 		</>
 	);
 

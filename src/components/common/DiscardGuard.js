@@ -25,6 +25,7 @@ const DiscardGuard = ({ hasUnsavedInput }) => {
 			title={t("common.discardTitle")}
 			message={t("common.discardMessage")}
 			confirmLabel={t("common.discard")}
+			dismissLabel={t("common.keepWriting")}
 			onConfirm={discardInput}
 			onClose={() => setBlockedAction(null)}
 		/>

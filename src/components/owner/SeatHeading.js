@@ -1,12 +1,14 @@
 import { useTranslation } from "react-i18next";
+import { formatSeat } from "../../utils/formatters";
 import TileHeading from "./TileHeading";
 
 const SeatHeading = ({ seatLabel, ...headingProps }) => {
-	const { t } = useTranslation();
+	// formatSeat depends on the language.
+	useTranslation();
 	return (
 		<TileHeading
 			tileText={seatLabel}
-			tileLabel={t("owner.seat", { seatLabel })}
+			tileLabel={formatSeat(seatLabel)}
 			{...headingProps}
 		/>
 	);

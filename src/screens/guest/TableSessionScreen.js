@@ -12,6 +12,7 @@ import {
 	useIsTableOpen,
 	useTableSession,
 } from "../../queries/tableSessions";
+import { formatSeat } from "../../utils/formatters";
 
 const TableSessionScreen = ({ navigation, route }) => {
 	const { t } = useTranslation();
@@ -35,7 +36,10 @@ const TableSessionScreen = ({ navigation, route }) => {
 
 	const header = (
 		<ScreenHeader
-			title={t("table.titleWithSeat", { replace: session })}
+			title={t("table.titleWithSeat", {
+				barName: session.barName,
+				seat: formatSeat(session.seatLabel),
+			})}
 			action={
 				<IconButton
 					icon="receipt-outline"

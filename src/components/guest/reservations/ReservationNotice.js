@@ -1,6 +1,6 @@
 import { getNoShowDeadline } from "@hanjari/functions/domain/deadlines";
 import { useTranslation } from "react-i18next";
-import { formatTime } from "../../../utils/formatters";
+import { formatSeat, formatTime } from "../../../utils/formatters";
 import {
 	PHASE_APPEARANCES,
 	ReservationPhase,
@@ -22,6 +22,7 @@ const ReservationNotice = ({ reservation, phase }) => {
 		confirmTime: formatTime(reservation.confirmDeadlineAt),
 		noShowTime: formatTime(getNoShowDeadline(reservation.startAt)),
 		seatLabel: reservation.seatLabel,
+		seat: formatSeat(reservation.seatLabel),
 	};
 
 	return (

@@ -1,6 +1,10 @@
 import { summarizeOrders } from "@hanjari/functions/domain/receipt";
 import { useTranslation } from "react-i18next";
-import { formatDayAndTime, formatKrw } from "../../../utils/formatters";
+import {
+	formatDayAndTime,
+	formatKrw,
+	formatSeat,
+} from "../../../utils/formatters";
 import AppText from "../../common/AppText";
 import Caption from "../../common/Caption";
 import Card from "../../common/Card";
@@ -23,7 +27,7 @@ const ReceiptSummaryCard = ({ session, orders }) => {
 					<Caption>
 						{t("receipt.visit", {
 							time: formatDayAndTime(session.openedAt),
-							seatLabel: session.seatLabel,
+							seat: formatSeat(session.seatLabel),
 						})}
 					</Caption>
 				</Stack>

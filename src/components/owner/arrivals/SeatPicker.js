@@ -1,6 +1,7 @@
 import { range } from "es-toolkit";
 import { useTranslation } from "react-i18next";
 import { useOwnBar } from "../../../context/owner/OwnBarContext";
+import { formatSeat } from "../../../utils/formatters";
 import RadioTile from "../../common/RadioTile";
 import TileGrid from "../../common/TileGrid";
 
@@ -14,14 +15,13 @@ const SeatPicker = ({ value, labelsInUse, onChange }) => {
 
 	const renderSeat = (seatLabel) => {
 		const isInUse = labelsInUse.includes(seatLabel);
+		const seat = formatSeat(seatLabel);
 		return (
 			<RadioTile
 				key={seatLabel}
 				label={seatLabel}
 				caption={isInUse && t("owner.openTable.inUse")}
-				aria-label={t(isInUse ? "owner.openTable.seatInUse" : "owner.seat", {
-					seatLabel,
-				})}
+				aria-label={isInUse ? t("owner.openTable.seatInUse", { seat }) : seat}
 				isSelected={seatLabel === value}
 				isTaken={isInUse}
 				onPress={() => onChange(seatLabel)}
