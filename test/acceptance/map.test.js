@@ -55,7 +55,7 @@ describe("pins", () => {
 	});
 
 	test("centres on a pressed pin", async () => {
-		const [bar] = await openMap([{ distanceMeters: 800 }]);
+		const [bar] = await openMap([{ lat: 37.5738, lng: 126.9898 }]);
 
 		pressMap(listFeatures(FeatureKind.PIN));
 

@@ -43,9 +43,18 @@ export const waitForRowCount = (listTestId, expectedCount) =>
 export const scrollToListEnd = (listTestId) =>
 	fireEvent(screen.getByTestId(listTestId), "endReached");
 
+// Android's sheet ignores a press until it has animated in, and selects once it has closed.
+const pressUntilSheetCloses = async (label) => {
+	const option = await findButton(label);
+	await waitFor(() => {
+		fireEvent.press(option);
+		expect(option).not.toBeOnTheScreen();
+	});
+};
+
 /** Chooses from the sheet of useOptionSheet, which is native on iOS. */
 export const chooseOption = async (label) => {
-	if (Platform.OS === "android") return pressButton(label);
+	if (Platform.OS === "android") return pressUntilSheetCloses(label);
 
 	const [{ options }, onSelect] =
 		ActionSheetIOS.showActionSheetWithOptions.mock.lastCall;
