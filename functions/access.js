@@ -18,10 +18,9 @@ export const requireSignIn = (auth) => {
 /** Admits every active account: an owner or an operator is a guest too. */
 export const requireGuest = async (auth, firestore) => {
 	requireSignIn(auth);
-	const userSnapshot = await firestore.doc(`users/${auth.uid}`).get();
-	const user = toRecord(userSnapshot);
+	const user = toRecord(await firestore.doc(`users/${auth.uid}`).get());
 	assertActiveUser(user);
-	return { auth, user, userSnapshot };
+	return { auth, user };
 };
 
 /** A token outlives a demotion by up to an hour, so the user document must agree with it. */

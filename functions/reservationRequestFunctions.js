@@ -1,4 +1,4 @@
-import { requireGuest } from "./access.js";
+import { requireSignIn } from "./access.js";
 import { defineCallable } from "./defineFunction.js";
 import { BarStatus, Mood, NotificationType } from "./domain/enums.js";
 import { toRecord, toRecords } from "./domain/records.js";
@@ -10,6 +10,7 @@ import {
 import { getOverdueTransition } from "./domain/reservationTransitions.js";
 import { createEnumSchema, idSchema } from "./domain/schemas.js";
 import { listHeldSlots } from "./domain/seats.js";
+import { assertActiveUser } from "./domain/users.js";
 import {
 	addBarNotification,
 	toReservationParams,
@@ -56,23 +57,41 @@ const storeRequest = (context, request, unchangedSnapshots) => {
 };
 
 /**
- * `userSnapshot` must predate the reads here: a request of the same guest that
- * they miss has then changed the user document, and fails the batch.
+ * Reads all that a request depends on in one round trip. Every request writes
+ * its guest's user document, so one that these reads miss fails the batch.
  */
-const attemptRequest = async (context, userSnapshot) => {
-	const { firestore, user, payload, now } = context;
-	const { reservationId, barId, partySize, moodPreference } = payload;
+const readRequestState = async (context, startAt) => {
+	const { firestore, auth, payload } = context;
+	const [snapshots, activeSnapshot] = await Promise.all([
+		getSnapshots(firestore, firestore, [
+			`users/${auth.uid}`,
+			`reservations/${payload.reservationId}`,
+			`bars/${payload.barId}`,
+			...listSeatDayPaths(payload.barId, [startAt]),
+		]),
+		queryActiveReservations(firestore, auth.uid).get(),
+	]);
+	const [userSnapshot] = snapshots;
+	const isQueryOutdated =
+		userSnapshot.exists && userSnapshot.updateTime > activeSnapshot.readTime;
+	if (isQueryOutdated) return readRequestState(context, startAt);
+
+	return { snapshots, activeReservations: toRecords(activeSnapshot) };
+};
+
+const attemptRequest = async (context) => {
+	const { payload, now } = context;
+	const { reservationId, partySize, moodPreference } = payload;
 	const startAt = new Date(payload.startAtMs);
 
-	const [snapshots, activeReservations] = await Promise.all([
-		getSnapshots(firestore, firestore, [
-			`reservations/${reservationId}`,
-			`bars/${barId}`,
-			...listSeatDayPaths(barId, [startAt]),
-		]),
-		queryActiveReservations(firestore, user.id).get().then(toRecords),
-	]);
-	const [reservationSnapshot, barSnapshot, ...seatDaySnapshots] = snapshots;
+	const { snapshots, activeReservations } = await readRequestState(
+		context,
+		startAt,
+	);
+	const [userSnapshot, reservationSnapshot, barSnapshot, ...seatDaySnapshots] =
+		snapshots;
+	const user = toRecord(userSnapshot);
+	assertActiveUser(user);
 	// A repeated swipe can show in either read first.
 	if (activeReservations.some(({ id }) => id === reservationId)) return;
 	if (reservationSnapshot.exists) {
@@ -85,11 +104,11 @@ const attemptRequest = async (context, userSnapshot) => {
 	);
 	if (overdueReservation) {
 		await enforceDeadline(context, overdueReservation.id);
-		return attemptRequest(context, await userSnapshot.ref.get());
+		return attemptRequest(context);
 	}
 
 	const request = {
-		user: toRecord(userSnapshot),
+		user,
 		bar: requireRecord(barSnapshot, { status: BarStatus.PUBLISHED }),
 		startAt,
 		partySize,
@@ -109,19 +128,14 @@ const attemptRequest = async (context, userSnapshot) => {
 };
 
 export const requestReservation = defineCallable({
-	authorize: requireGuest,
+	// attemptRequest checks the account, from the same read as everything else.
+	authorize: requireSignIn,
 	schema: slotRequestSchema.shape({
 		reservationId: idSchema,
 		moodPreference: createEnumSchema(Mood).nullable().default(null),
 	}),
 	handler: async (context) => {
-		const { userSnapshot, payload } = context;
-		await retryOnConflict(async ({ isRetry }) =>
-			attemptRequest(
-				context,
-				isRetry ? await userSnapshot.ref.get() : userSnapshot,
-			),
-		);
-		return { reservationId: payload.reservationId };
+		await retryOnConflict(() => attemptRequest(context));
+		return { reservationId: context.payload.reservationId };
 	},
 });

@@ -21,12 +21,10 @@ export const addPrecondition = (batch, snapshot) => {
 	else batch.create(snapshot.ref, fields);
 };
 
-/** Calls `attemptCommit({ isRetry })` until its batch meets no conflict. */
-export const retryOnConflict = (attemptCommit) => {
-	let attemptCount = 0;
-	return retry(() => attemptCommit({ isRetry: attemptCount++ > 0 }), {
+/** Calls `attemptCommit` until its batch meets no conflict. */
+export const retryOnConflict = (attemptCommit) =>
+	retry(attemptCommit, {
 		retries: MAX_RETRY_COUNT,
 		delay: (attemptIndex) => random((attemptIndex + 1) * BACKOFF_STEP_MS),
 		shouldRetry: (error) => CONFLICT_CODES.includes(error.code),
 	});
-};
