@@ -15,10 +15,11 @@ const openMap = async (phone) => {
 	await phone.signInAs(await phone.seedGuest(), "Map");
 };
 
+/** Drags the map's centre out of the search area. */
 const dragMap = async ({ page }) => {
-	await page.mouse.move(60, 420);
+	await page.mouse.move(40, 420);
 	await page.mouse.down();
-	await page.mouse.move(160, 390, { steps: 5 });
+	await page.mouse.move(260, 390, { steps: 5 });
 	await page.mouse.up();
 };
 
