@@ -1,7 +1,7 @@
 import { requireSignIn } from "./access.js";
 import { defineCallable } from "./defineFunction.js";
 import { BarStatus, Mood, NotificationType } from "./domain/enums.js";
-import { toRecord, toRecords } from "./domain/records.js";
+import { toRecord } from "./domain/records.js";
 import {
 	assertRequestAllowed,
 	createReservationFields,
@@ -20,11 +20,11 @@ import {
 	retryOnConflict,
 } from "./repositories/optimisticLock.js";
 import { getSnapshots, requireRecord } from "./repositories/records.js";
-import { writeReservation } from "./repositories/reservationDocuments.js";
 import {
-	enforceDeadline,
-	queryActiveReservations,
-} from "./repositories/reservations.js";
+	readActiveReservations,
+	writeReservation,
+} from "./repositories/reservationDocuments.js";
+import { enforceDeadline } from "./repositories/reservations.js";
 import {
 	incrementSeats,
 	listSeatDayPaths,
@@ -56,49 +56,37 @@ const storeRequest = (context, request, unchangedSnapshots) => {
 	return batch.commit();
 };
 
-/**
- * Reads all that a request depends on in one round trip. Every request writes
- * its guest's user document, so one that these reads miss fails the batch.
- */
-const readRequestState = async (context, startAt) => {
-	const { firestore, auth, payload } = context;
-	const [snapshots, activeSnapshot] = await Promise.all([
-		getSnapshots(firestore, firestore, [
-			`users/${auth.uid}`,
-			`reservations/${payload.reservationId}`,
-			`bars/${payload.barId}`,
-			...listSeatDayPaths(payload.barId, [startAt]),
-		]),
-		queryActiveReservations(firestore, auth.uid).get(),
-	]);
-	const [userSnapshot] = snapshots;
-	const isQueryOutdated =
-		userSnapshot.exists && userSnapshot.updateTime > activeSnapshot.readTime;
-	if (isQueryOutdated) return readRequestState(context, startAt);
-
-	return { snapshots, activeReservations: toRecords(activeSnapshot) };
-};
-
+// Every request writes its guest's user document, so a request that these reads
+// miss makes the batch fail.
 const attemptRequest = async (context) => {
-	const { payload, now } = context;
-	const { reservationId, partySize, moodPreference } = payload;
+	const { firestore, auth, payload, now } = context;
+	const { reservationId, barId, partySize, moodPreference } = payload;
 	const startAt = new Date(payload.startAtMs);
 
-	const { snapshots, activeReservations } = await readRequestState(
-		context,
-		startAt,
-	);
-	const [userSnapshot, reservationSnapshot, barSnapshot, ...seatDaySnapshots] =
-		snapshots;
+	const [
+		userSnapshot,
+		activeIdsSnapshot,
+		reservationSnapshot,
+		barSnapshot,
+		...seatDaySnapshots
+	] = await getSnapshots(firestore, firestore, [
+		`users/${auth.uid}`,
+		`activeReservationIds/${auth.uid}`,
+		`reservations/${reservationId}`,
+		`bars/${barId}`,
+		...listSeatDayPaths(barId, [startAt]),
+	]);
 	const user = toRecord(userSnapshot);
 	assertActiveUser(user);
-	// A repeated swipe can show in either read first.
-	if (activeReservations.some(({ id }) => id === reservationId)) return;
 	if (reservationSnapshot.exists) {
 		requireRecord(reservationSnapshot, { userId: user.id });
 		return;
 	}
 
+	const activeReservations = await readActiveReservations(
+		context,
+		activeIdsSnapshot.get("ids") ?? [],
+	);
 	const overdueReservation = activeReservations.find((reservation) =>
 		getOverdueTransition(reservation, now),
 	);

@@ -33,6 +33,7 @@ export const UNREADABLE_COLLECTIONS = [
 	"pushTokens",
 	"kakaoLinks",
 	"penaltyCarryOvers",
+	"activeReservationIds",
 	"memberCodes",
 	"withdrawals",
 	"barPhotos",
