@@ -6,15 +6,15 @@ import { idSchema } from "../../functions/domain/schemas.js";
 
 /**
  * The benchmark's unit of latency: one transaction with four reads and three
- * writes. It uses `faqs`, which has no trigger and the cheapest read rule.
+ * writes. `collectionName` should have no trigger.
  */
 export const devRunBaselineTransaction = defineCallable({
 	authorize: requireSignIn,
-	schema: object({ sampleId: idSchema }),
+	schema: object({ collectionName: idSchema, sampleId: idSchema }),
 	handler: ({ firestore, payload }) =>
 		firestore.runTransaction(async (transaction) => {
 			const refs = range(4).map((index) =>
-				firestore.doc(`faqs/baseline-${index}`),
+				firestore.doc(`${payload.collectionName}/baseline-${index}`),
 			);
 			await transaction.getAll(...refs);
 			for (const ref of refs.slice(0, 3)) transaction.set(ref, payload);
