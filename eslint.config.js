@@ -68,6 +68,7 @@ export default [
 			"react/jsx-no-undef": "error",
 			"react/jsx-uses-vars": "error",
 			"import/no-duplicates": "error",
+			"import/no-unresolved": ["error", { ignore: ["^[^.]", "\\?url$"] }],
 			"import/order": [
 				"error",
 				{ alphabetize: { order: "asc", caseInsensitive: true } },

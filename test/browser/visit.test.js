@@ -1,6 +1,5 @@
 import { ACCEPTED_CARD_NUMBER } from "../../dev/fakes/fakePaymentGateway.js";
 import { serveWebBuild } from "../../dev/runner/webBuild.js";
-import { pressButton } from "../../dev/screenshots/interactions.js";
 import { TOUR_BAR_NAME } from "../../dev/seed/demoBars.js";
 import { seedDemoData } from "../../dev/seed/seedDemoData.js";
 import { TEST_ACCOUNTS } from "../../dev/seed/testAccounts.js";
@@ -28,6 +27,9 @@ afterAll(async () => {
 	await browser.close();
 	webBuild.stop();
 });
+
+const pressButton = (page, name) =>
+	page.getByRole("button", { name }).last().click();
 
 const signIn = async (account) => {
 	const page = await browser.newPage({
