@@ -25,7 +25,7 @@ const startBackend = async () => {
 	const adminSdk = connectAdminSdk();
 	if (await isDatabaseEmpty(adminSdk.firestore)) {
 		console.log("Seeding the demo data…");
-		await seedDemoData(adminSdk);
+		await seedDemoData(adminSdk, new Date());
 	}
 };
 

@@ -16,8 +16,7 @@ export const isDatabaseEmpty = async (firestore) =>
 	(await firestore.collection("bars").limit(1).get()).empty;
 
 /** Fills the running emulators with invented bars, people and visits. */
-export const seedDemoData = async ({ firestore, adminAuth }) => {
-	const now = new Date();
+export const seedDemoData = async ({ firestore, adminAuth }, now) => {
 	const seed = { firestore, adminAuth, batch: firestore.batch(), now };
 
 	const bars = await addDemoBars(seed);

@@ -5,8 +5,11 @@ import { seedDemoData } from "../../dev/seed/seedDemoData.js";
 import { TEST_ACCOUNTS } from "../../dev/seed/testAccounts.js";
 import { connectBackend } from "../support/backend.js";
 import { dragSlider, launchChromium } from "../support/chromium.js";
+import { getSaturdayTime } from "../support/time.js";
 
-// The README's tour: the demo data, the real time of day and the dev menu.
+// The README's tour, on the demo data and with the dev menu. It starts at the
+// hardest hour: the visit crosses the end of the bar's business date.
+const NOW = getSaturdayTime("05:10");
 
 const SETUP_TIMEOUT_MS = 900_000;
 const VISIT_TIMEOUT_MS = 300_000;
@@ -19,8 +22,8 @@ beforeAll(async () => {
 	webBuild = await serveWebBuild();
 	browser = await launchChromium();
 	await backend.resetBackend();
-	await backend.setServerNow(new Date());
-	await seedDemoData(backend);
+	await backend.setServerNow(NOW);
+	await seedDemoData(backend, NOW);
 }, SETUP_TIMEOUT_MS);
 
 afterAll(async () => {
@@ -51,12 +54,7 @@ const passAgeGate = async (page) => {
 };
 
 const requestSeat = async (page) => {
-	await page.getByText(TOUR_BAR_NAME, { exact: true }).click();
-	// The first time on offer could pass while the test runs.
-	await page
-		.getByRole("radio", { name: /\d\d:\d\d/ })
-		.nth(1)
-		.click();
+	await pressButton(page, `Book ${TOUR_BAR_NAME} at 06:00`);
 	await dragSlider(page);
 
 	await page.getByLabel("Card number").fill(ACCEPTED_CARD_NUMBER);
