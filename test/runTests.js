@@ -44,13 +44,14 @@ const runGroup = async ({ projects, timeZone }, index) => {
 	const [exitCode] = await once(child, "exit");
 	groupSlots.release();
 
-	const results = existsSync(resultsPath)
-		? JSON.parse(readFileSync(resultsPath, "utf8"))
-		: {};
+	if (!existsSync(resultsPath))
+		return { exitCode, passedCount: 0, failedCount: 1 };
+
+	const results = JSON.parse(readFileSync(resultsPath, "utf8"));
 	return {
 		exitCode,
-		passedCount: results.numPassedTests ?? 0,
-		failedCount: results.numFailedTests ?? 0,
+		passedCount: results.numPassedTests,
+		failedCount: results.numFailedTests + results.numRuntimeErrorTestSuites,
 	};
 };
 
