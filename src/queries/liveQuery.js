@@ -10,7 +10,7 @@ import { usePageCount } from "./pageCount";
 // A live query is a react-query entry that one Firestore listener keeps current
 // for as long as a component observes it.
 
-const FIRST_SNAPSHOT_TIMEOUT_MS = 15_000;
+const SNAPSHOT_TIMEOUT_MS = 15_000;
 const PAGE_SIZE = 20;
 
 const unsubscribeByEntry = new WeakMap();
@@ -31,7 +31,7 @@ const openListener = (queryKey, source, signal) =>
 		// The listener outlives this timeout, so a late snapshot clears the error.
 		const timer = setTimeout(
 			() => reject(createUnreachableError(`queryKey=${queryKey}`)),
-			FIRST_SNAPSHOT_TIMEOUT_MS,
+			SNAPSHOT_TIMEOUT_MS,
 		);
 		signal.addEventListener("abort", () => clearTimeout(timer));
 
@@ -82,6 +82,27 @@ const createLiveQueryOptions = (
 
 export const useLiveQuery = (options) =>
 	useQuery(createLiveQueryOptions(useServices().firestore, options));
+
+/**
+ * Resolves once the data of every open listener under `queryKey` meets
+ * `predicate`, or after a timeout. A write can commit before its listener reports
+ * it, so a mutation that returns this from `onSuccess` stays pending until then.
+ */
+export const waitForLiveData = (queryKey, predicate) =>
+	new Promise((resolve) => {
+		const stopWaiting = () => {
+			clearTimeout(timer);
+			unsubscribe();
+			resolve();
+		};
+		const checkData = () => {
+			const entries = queryClient.getQueriesData({ queryKey, type: "active" });
+			if (entries.every(([, data]) => data && predicate(data))) stopWaiting();
+		};
+		const timer = setTimeout(stopWaiting, SNAPSHOT_TIMEOUT_MS);
+		const unsubscribe = queryClient.getQueryCache().subscribe(checkData);
+		checkData();
+	});
 
 const combineDocumentQueries = (documentQueries) => {
 	const records = documentQueries.map(({ data }) => data);

@@ -2,6 +2,7 @@ import { ServiceCallStatus } from "@hanjari/functions/domain/enums";
 import { useMutation } from "@tanstack/react-query";
 import { pick } from "es-toolkit";
 import { useServices } from "../context/ServicesContext";
+import { waitForLiveData } from "./liveQuery";
 import { useUserRecords } from "./userRecords";
 import { createDocumentOnce } from "./writes";
 
@@ -24,6 +25,10 @@ export const useServiceCall = ({ session, serviceCalls, kind }) => {
 				kind,
 				status: ServiceCallStatus.OPEN,
 			}),
+		onSuccess: (_result, callId) =>
+			waitForLiveData(["serviceCalls", { sessionId: session.id }], (records) =>
+				records.some(({ id }) => id === callId),
+			),
 	});
 
 	return {

@@ -1,9 +1,8 @@
 import { useMutation } from "@tanstack/react-query";
 import { collection, doc, orderBy, query, where } from "firebase/firestore";
-import { queryClient } from "../config/queryClient";
 import { useUserId } from "../context/AccountContext";
 import { useServices } from "../context/ServicesContext";
-import { useLiveQuery } from "./liveQuery";
+import { useLiveQuery, waitForLiveData } from "./liveQuery";
 import { createDocumentOnce, runClientTransaction } from "./writes";
 
 const getQueryKey = (userId) => ["wishlistEntries", userId];
@@ -35,9 +34,10 @@ export const useWishlistToggle = (barId) => {
 	const userId = useUserId();
 	const entryId = `${userId}_${barId}`;
 	const path = `wishlistEntries/${entryId}`;
+	const includesEntry = (entries) => entries.some(({ id }) => id === entryId);
 
 	const { data: hasEntry = false } = useWishlistEntries({
-		select: (entries) => entries.some(({ id }) => id === entryId),
+		select: includesEntry,
 	});
 	const { mutate, isPending, variables } = useMutation({
 		// A scope runs the writes of a double tap in order.
@@ -46,15 +46,11 @@ export const useWishlistToggle = (barId) => {
 			shouldSave
 				? createDocumentOnce(firestore, path, { userId, barId })
 				: deleteDocument(firestore, path),
-		// The listener reports a transaction later than its commit, and the heart would flicker.
 		onSuccess: (_result, shouldSave) =>
-			queryClient.setQueryData(getQueryKey(userId), (entries) => {
-				if (!entries) return undefined;
-				const otherEntries = entries.filter(({ id }) => id !== entryId);
-				return shouldSave
-					? [{ id: entryId, userId, barId }, ...otherEntries]
-					: otherEntries;
-			}),
+			waitForLiveData(
+				getQueryKey(userId),
+				(entries) => includesEntry(entries) === shouldSave,
+			),
 	});
 
 	const isSaved = isPending ? variables : hasEntry;

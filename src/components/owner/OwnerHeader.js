@@ -1,17 +1,19 @@
 import { useTranslation } from "react-i18next";
 import { useOwnBar } from "../../context/owner/OwnBarContext";
-import { useSetAcceptingRequests } from "../../queries/barSettings";
+import { useAcceptingRequestsToggle } from "../../queries/barSettings";
 import AppText from "../common/AppText";
 import Row from "../common/Row";
 import TabHeader from "../common/TabHeader";
 import Toggle from "../common/Toggle";
-import { useOptimisticField } from "./useOptimisticField";
 
 const OwnerHeader = ({ title }) => {
 	const { t } = useTranslation();
 	const bar = useOwnBar();
-	const update = useSetAcceptingRequests();
-	const isAccepting = useOptimisticField(bar, "isAcceptingRequests", update);
+	const {
+		value: isAccepting,
+		isSaving,
+		setValue,
+	} = useAcceptingRequestsToggle(bar);
 
 	const requestSwitch = (
 		<Row gap="sm">
@@ -25,10 +27,8 @@ const OwnerHeader = ({ title }) => {
 			<Toggle
 				label={t("owner.header.acceptRequests")}
 				value={isAccepting}
-				disabled={update.isPending}
-				onValueChange={(isAcceptingRequests) =>
-					update.mutate({ isAcceptingRequests })
-				}
+				disabled={isSaving}
+				onValueChange={setValue}
 			/>
 		</Row>
 	);

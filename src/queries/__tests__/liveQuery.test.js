@@ -1,10 +1,12 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { QueryClientProvider } from "@tanstack/react-query";
-import { act, cleanupAsync, renderHook } from "@testing-library/react-native";
+import { act, cleanupAsync } from "@testing-library/react-native";
 import { range } from "es-toolkit";
-import { onSnapshot } from "firebase/firestore";
+import {
+	advanceTime,
+	renderQueryHook,
+	setUpMockListeners,
+} from "../../../test/support/mockListeners";
 import { queryClient, restoreOfflineCache } from "../../config/queryClient";
-import { ServicesProvider } from "../../context/ServicesContext";
 import { useLiveQuery, usePagedLiveQuery } from "../liveQuery";
 
 jest.mock("firebase/firestore", () => ({
@@ -13,19 +15,10 @@ jest.mock("firebase/firestore", () => ({
 	query: (source, constraint) => ({ ...source, ...constraint }),
 }));
 
-let listeners;
-
-const Providers = ({ children }) => (
-	<ServicesProvider services={{}}>
-		<QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
-	</ServicesProvider>
-);
-
-const advanceTime = (durationMs) =>
-	act(() => jest.advanceTimersByTimeAsync(durationMs));
+const { listeners, emitSnapshot, emitError } = setUpMockListeners();
 
 const renderQuery = (useQueryHook = useLiveQuery, name = "rows") =>
-	renderHook(
+	renderQueryHook(
 		(queryName) => ({
 			...useQueryHook({
 				queryKey: [queryName],
@@ -33,43 +26,15 @@ const renderQuery = (useQueryHook = useLiveQuery, name = "rows") =>
 				isPersisted: true,
 			}),
 		}),
-		{ wrapper: Providers, initialProps: name },
+		name,
 	);
-
-const emitSnapshot = (ids, { fromCache = false } = {}) => {
-	listeners.at(-1).onNext({
-		metadata: { fromCache },
-		docs: ids.map((id) => ({ id, data: () => ({}) })),
-	});
-	return advanceTime(1);
-};
-
-const emitError = (code) => {
-	listeners.at(-1).onError({ code });
-	return advanceTime(1);
-};
 
 const countOpenListeners = () =>
 	listeners.filter(({ isOpen }) => isOpen).length;
 
 beforeEach(async () => {
-	jest.useFakeTimers();
 	await AsyncStorage.clear();
 	AsyncStorage.setItem.mockClear();
-	listeners = [];
-	onSnapshot.mockImplementation((source, _options, onNext, onError) => {
-		const listener = { source, onNext, onError, isOpen: true };
-		listeners.push(listener);
-		return () => {
-			listener.isOpen = false;
-		};
-	});
-});
-
-afterEach(async () => {
-	await cleanupAsync();
-	queryClient.clear();
-	jest.useRealTimers();
 });
 
 describe("listener", () => {

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { useSetMenuItemAvailability } from "../../../queries/barSettings";
+import { useMenuItemAvailabilityToggle } from "../../../queries/barSettings";
 import { formatKrw } from "../../../utils/formatters";
 import AppText from "../../common/AppText";
 import Badge from "../../common/Badge";
@@ -11,12 +11,14 @@ import Row from "../../common/Row";
 import SectionTitle from "../../common/SectionTitle";
 import Stack from "../../common/Stack";
 import Toggle from "../../common/Toggle";
-import { useOptimisticField } from "../useOptimisticField";
 
 const AvailabilityRow = ({ menuItem }) => {
 	const { t } = useTranslation();
-	const update = useSetMenuItemAvailability();
-	const isAvailable = useOptimisticField(menuItem, "available", update);
+	const {
+		value: isAvailable,
+		isSaving,
+		setValue,
+	} = useMenuItemAvailabilityToggle(menuItem);
 
 	return (
 		<Row gap="md" style={styles.row}>
@@ -36,10 +38,8 @@ const AvailabilityRow = ({ menuItem }) => {
 			<Toggle
 				label={t("owner.menu.available", { name: menuItem.name })}
 				value={isAvailable}
-				disabled={update.isPending}
-				onValueChange={(available) =>
-					update.mutate({ menuItemId: menuItem.id, available })
-				}
+				disabled={isSaving}
+				onValueChange={setValue}
 			/>
 		</Row>
 	);
