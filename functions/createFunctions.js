@@ -4,6 +4,7 @@ import * as barFunctions from "./barFunctions.js";
 import * as barImportFunctions from "./barImportFunctions.js";
 import * as barSettingsFunctions from "./barSettingsFunctions.js";
 import * as cardFunctions from "./cardFunctions.js";
+import * as cardRegistrationFunctions from "./cardRegistrationFunctions.js";
 import * as catalogFunctions from "./catalogFunctions.js";
 import * as chargeFunctions from "./chargeFunctions.js";
 import * as clockFunctions from "./clockFunctions.js";
@@ -31,6 +32,7 @@ const FUNCTION_FACTORIES = {
 	...barImportFunctions,
 	...barSettingsFunctions,
 	...cardFunctions,
+	...cardRegistrationFunctions,
 	...catalogFunctions,
 	...chargeFunctions,
 	...clockFunctions,

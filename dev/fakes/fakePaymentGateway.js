@@ -14,6 +14,8 @@ export const GatewayMode = {
 
 const BRAND_BY_FIRST_DIGIT = { 3: "Amex", 4: "Visa", 5: "Mastercard" };
 
+const toGatewayToken = (paymentMethodId) => `token-${paymentMethodId}`;
+
 const createTimeoutError = (operation) =>
 	new Error(`Fake gateway timed out in operation=${operation}`);
 
@@ -46,7 +48,7 @@ export const createFakePaymentGateway = () => {
 			if (card.number === DECLINED_CARD_NUMBER || mode === GatewayMode.DECLINE)
 				return { isDeclined: true };
 
-			const gatewayToken = `token-${paymentMethodId}`;
+			const gatewayToken = toGatewayToken(paymentMethodId);
 			removedTokens.delete(gatewayToken);
 			return {
 				isDeclined: false,
@@ -85,9 +87,9 @@ export const createFakePaymentGateway = () => {
 				if (charge.paymentRef === paymentRef) charge.isRefunded = true;
 			}
 		},
-		removeCard: async ({ gatewayToken }) => {
+		removeCard: async ({ paymentMethodId }) => {
 			assertReachable("removeCard");
-			removedTokens.add(gatewayToken);
+			removedTokens.add(toGatewayToken(paymentMethodId));
 		},
 
 		getMode: () => mode,

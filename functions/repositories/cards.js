@@ -4,11 +4,12 @@ import { sweepQuery } from "./sweep.js";
 // A card is two documents with one id: `paymentMethods`, which its owner reads,
 // and `gatewayTokens`, which nobody does.
 
-export const queryPaymentMethods = (firestore, userId) =>
-	firestore.collection("paymentMethods").where("userId", "==", userId);
-
 export const readPaymentMethods = async ({ firestore, user }, transaction) =>
-	toRecords(await transaction.get(queryPaymentMethods(firestore, user.id)));
+	toRecords(
+		await transaction.get(
+			firestore.collection("paymentMethods").where("userId", "==", user.id),
+		),
+	);
 
 /** Makes `defaultId`, which may be null, the only default among `cards`. */
 export const writeDefaultCard = (
@@ -48,15 +49,6 @@ export const createPaymentMethod = (
 		writeDefaultCard(context, transaction, { cards: [], defaultId: id });
 };
 
-/** Marks the token of a card that was not saved for removal at the gateway. */
-export const discardGatewayToken = (
-	{ firestore, user },
-	{ id, gatewayToken },
-) =>
-	firestore
-		.doc(`gatewayTokens/${id}`)
-		.set({ userId: user.id, gatewayToken, isRemoved: true });
-
 /** The token stays, marked as removed, until the gateway confirms its removal. */
 export const deletePaymentMethod = (
 	{ firestore },
@@ -76,9 +68,13 @@ export const purgeRemovedTokens = ({ firestore, paymentGateway }, userId) => {
 		.where("isRemoved", "==", true);
 	return sweepQuery(
 		userId ? removedTokens.where("userId", "==", userId) : removedTokens,
-		async ({ id, gatewayToken }) => {
-			await paymentGateway.removeCard({ gatewayToken });
-			await firestore.doc(`gatewayTokens/${id}`).delete();
+		async (token) => {
+			await paymentGateway.removeCard({
+				customerId: token.userId,
+				paymentMethodId: token.id,
+				gatewayToken: token.gatewayToken,
+			});
+			await firestore.doc(`gatewayTokens/${token.id}`).delete();
 		},
 	);
 };

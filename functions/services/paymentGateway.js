@@ -80,8 +80,10 @@ export const createPaymentGateway = ({
 		refundCharge: async ({ paymentRef }) => {
 			assertSuccess(await sendRequest("PUT", ["refunds", paymentRef]));
 		},
-		removeCard: async ({ gatewayToken }) => {
+		removeCard: async ({ customerId, paymentMethodId, gatewayToken }) => {
 			const reply = await sendRequest("POST", ["card-removals"], {
+				customerId,
+				paymentMethodId,
 				gatewayToken,
 			});
 			if (!isNotFound(reply)) assertSuccess(reply);

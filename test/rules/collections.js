@@ -30,6 +30,7 @@ export const READERS_BY_PRIVATE_COLLECTION = {
 
 export const UNREADABLE_COLLECTIONS = [
 	"gatewayTokens",
+	"cardRegistrations",
 	"pushTokens",
 	"kakaoLinks",
 	"penaltyCarryOvers",

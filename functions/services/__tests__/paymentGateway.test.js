@@ -42,10 +42,14 @@ test.each([
 	["refundCharge", { paymentRef: "a/b+c" }, "PUT", "/v1/refunds/a%2Fb%2Bc", ""],
 	[
 		"removeCard",
-		{ gatewayToken: "token-1" },
+		{
+			customerId: "user-1",
+			paymentMethodId: "card-1",
+			gatewayToken: "token-1",
+		},
 		"POST",
 		"/v1/card-removals",
-		'{"gatewayToken":"token-1"}',
+		'{"customerId":"user-1","paymentMethodId":"card-1","gatewayToken":"token-1"}',
 	],
 ])(
 	"%s sends the documented request",

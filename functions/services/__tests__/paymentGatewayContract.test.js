@@ -44,6 +44,7 @@ describe.each([
 	["the production client", connectOverHttp],
 ])("%s", (_, connectGateway) => {
 	const orderId = "order-1";
+	const cardIds = { customerId: "user-1", paymentMethodId: "card-1" };
 	let processor;
 	let gateway;
 
@@ -54,13 +55,15 @@ describe.each([
 
 	const registerCard = (number = ACCEPTED_CARD_NUMBER) =>
 		gateway.registerCard({
-			paymentMethodId: "card-1",
-			customerId: "user-1",
+			...cardIds,
 			card: { number, expiry: "2030-12", cvc: "123" },
 		});
 
 	const chargeCard = ({ gatewayToken }) =>
 		gateway.chargeCard({ orderId, gatewayToken, amountKrw: 25_000 });
+
+	const removeCard = ({ gatewayToken }) =>
+		gateway.removeCard({ ...cardIds, gatewayToken });
 
 	test("returns a token and a brand for an accepted card", async () => {
 		expect(await registerCard()).toEqual({
@@ -142,20 +145,28 @@ describe.each([
 
 	test("declines a charge on a removed card", async () => {
 		const card = await registerCard();
-		await gateway.removeCard(card);
+		await removeCard(card);
+
+		expect(await chargeCard(card)).toEqual({ isDeclined: true });
+	});
+
+	test("removes a card whose token never arrived", async () => {
+		const card = await registerCard();
+
+		await removeCard({ gatewayToken: null });
 
 		expect(await chargeCard(card)).toEqual({ isDeclined: true });
 	});
 
 	test("accepts a repeated removal", async () => {
 		const card = await registerCard();
-		await gateway.removeCard(card);
+		await removeCard(card);
 
-		await expect(gateway.removeCard(card)).resolves.toBeUndefined();
+		await expect(removeCard(card)).resolves.toBeUndefined();
 	});
 
 	test("registers the id of a removed card anew", async () => {
-		await gateway.removeCard(await registerCard());
+		await removeCard(await registerCard());
 
 		const card = await registerCard();
 
