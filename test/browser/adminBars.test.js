@@ -139,6 +139,28 @@ describe("details", () => {
 		expect(getDistanceMeters(bar, await getBar(bar))).toBeCloseTo(50, -1);
 	});
 
+	test("keeps the map's view after a save", async () => {
+		await openBar();
+		const canvas = await office.page.locator(".map canvas").elementHandle();
+		await office.fillFields({ Name: "별빛한잔" });
+
+		await office.saveForm();
+
+		expect(await canvas.isVisible()).toBe(true);
+	});
+
+	test("saves a return to the value before the last save", async () => {
+		const bar = await openBar();
+		await office.fillFields({ Name: "별빛한잔" });
+		await office.saveForm();
+		await office.fillFields({ Name: bar.name });
+
+		await office.pressButton("Save");
+
+		await office.page.getByRole("heading", { name: bar.name }).waitFor();
+		expect((await getBar(bar)).name).toBe(bar.name);
+	});
+
 	test("lists a reservation that new hours no longer cover", async () => {
 		const bar = await office.seedBar();
 		await office.seedReservation(await office.seedGuest(), bar, {

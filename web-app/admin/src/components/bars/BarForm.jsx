@@ -1,5 +1,5 @@
 import { BAR_DEFAULTS, barSchema } from "@hanjari/functions/domain/bars";
-import { difference, range } from "es-toolkit";
+import { difference, isEqual, range } from "es-toolkit";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { useShowToast } from "../../context/ToastContext.jsx";
@@ -35,18 +35,16 @@ const EMPTY_VALUES = {
 	})),
 };
 
-/**
- * Edits `bar`, or a new bar without it. `onSaved` receives the bar's id.
- * `onOutdated` is called when `bar` has changed under a form without edits.
- */
-const BarForm = ({ bar, onSaved, onOutdated }) => {
+/** Edits `bar`, or a new bar without it. `onSaved` receives the bar's id. */
+const BarForm = ({ bar, onSaved }) => {
 	const { t } = useTranslation();
 	const showToast = useShowToast();
 	const saveBar = useSaveBar();
 	const {
 		id: barId,
+		storedValues,
 		initialValues,
-		isOutdated,
+		setInitialValues,
 		toEdit,
 	} = useRecordEdit(bar, EMPTY_VALUES);
 
@@ -61,14 +59,18 @@ const BarForm = ({ bar, onSaved, onOutdated }) => {
 				removedClosedDates: difference(initialValues.closedDates, closedDates),
 			}),
 		onSaved: () => {
+			form.resetForm({ values: form.values });
 			showToast(t("common.saved"));
-			onSaved(barId);
+			onSaved?.(barId);
 		},
 	});
 
+	// A form without edits follows the stored bar, with others' changes in it.
 	useEffect(() => {
-		if (isOutdated && !form.dirty) onOutdated();
-	}, [isOutdated, form.dirty, onOutdated]);
+		if (form.dirty || isEqual(storedValues, initialValues)) return;
+		setInitialValues(storedValues);
+		form.resetForm({ values: storedValues });
+	});
 
 	return (
 		<SchemaForm form={form}>

@@ -1,5 +1,5 @@
 import { pickChanges } from "@hanjari/functions/domain/edits";
-import { isEqual, pick } from "es-toolkit";
+import { pick } from "es-toolkit";
 import { useState } from "react";
 
 /**
@@ -11,13 +11,14 @@ export const useRecordEdit = (record, emptyValues) => {
 	const storedValues = record
 		? pick(record, Object.keys(emptyValues))
 		: emptyValues;
-	const [initialValues] = useState(storedValues);
+	const [initialValues, setInitialValues] = useState(storedValues);
 	const isNew = !record;
 
 	return {
 		id,
+		storedValues,
 		initialValues,
-		isOutdated: !isEqual(storedValues, initialValues),
+		setInitialValues,
 		toEdit: (values) => ({
 			isNew,
 			changes: isNew ? values : pickChanges(initialValues, values),
