@@ -7,7 +7,7 @@ import { useMemo } from "react";
 import { renderScreenLayout } from "../components/common/ErrorBoundary";
 import { AccountState, useAccount } from "../context/AccountContext";
 import { BarFilterProvider } from "../context/guest/BarFilterContext";
-import { useClockOffsetMs } from "../queries/clock";
+import { useIsClockLoading } from "../queries/clock";
 import { useLanguageSync } from "../queries/language";
 import AccountLoadingScreen from "../screens/auth/AccountLoadingScreen";
 import AgeGateScreen from "../screens/auth/AgeGateScreen";
@@ -88,12 +88,17 @@ const useNavigationTheme = () => {
 };
 
 const RootNavigator = () => {
-	const { state, user } = useAccount();
+	const { state: accountState, user } = useAccount();
 	const theme = useNavigationTheme();
 	useLanguageSync(user);
-	// Fetched at launch, so that the first screen already has the server's time.
-	useClockOffsetMs();
-	if (state === AccountState.STARTING) return null;
+	// A wrong device clock would show wrong slots and deadlines until the server answers.
+	const isClockLoading = useIsClockLoading();
+	if (accountState === AccountState.STARTING) return null;
+
+	const state =
+		accountState === AccountState.ACTIVE && isClockLoading
+			? AccountState.LOADING
+			: accountState;
 
 	return (
 		<NavigationContainer

@@ -2,6 +2,7 @@ import { useMutation, useQuery } from "@tanstack/react-query";
 import { queryClient } from "../config/queryClient";
 import { useServices } from "../context/ServicesContext";
 import { findLocationFailure } from "../utils/checkInFailure";
+import { waitForReservationStatus } from "./reservations";
 import { callFunction } from "./writes";
 
 const LOCATION_QUERY_KEY = ["checkInLocation"];
@@ -34,10 +35,11 @@ export const useCheckIn = (reservationId, bar) => {
 			queryClient.setQueryData(LOCATION_QUERY_KEY, result);
 			if (!result.position || findLocationFailure(bar, result)) return;
 
-			await callFunction(functions, "checkInReservation", {
+			const { status } = await callFunction(functions, "checkInReservation", {
 				reservationId,
 				position: result.position,
 			});
+			await waitForReservationStatus(reservationId, status);
 		},
 	});
 };

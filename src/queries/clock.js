@@ -1,18 +1,22 @@
 import { MINUTE_MS } from "@hanjari/functions/domain/seoulTime";
 import { useQuery } from "@tanstack/react-query";
-import { useMemo, useSyncExternalStore } from "react";
+import { withTimeout } from "es-toolkit";
+import { useMemo, useState, useSyncExternalStore } from "react";
 import { useServices } from "../context/ServicesContext";
 import { callFunction } from "./writes";
 
 export const SECOND_MS = 1000;
+const SERVER_TIME_TIMEOUT_MS = 15_000;
 
-/** Returns how far the server's clock is ahead of the device's. */
-export const useClockOffsetMs = () => {
+const useClockOffsetQuery = () => {
 	const { functions } = useServices();
-	const { data: offsetMs = 0 } = useQuery({
+	return useQuery({
 		queryKey: ["clockOffset"],
 		queryFn: async () => {
-			const { nowMs } = await callFunction(functions, "getServerTime");
+			const { nowMs } = await withTimeout(
+				() => callFunction(functions, "getServerTime"),
+				SERVER_TIME_TIMEOUT_MS,
+			);
 			return nowMs - Date.now();
 		},
 		staleTime: MINUTE_MS,
@@ -20,7 +24,19 @@ export const useClockOffsetMs = () => {
 		retry: 2,
 		meta: { isPersisted: true },
 	});
-	return offsetMs;
+};
+
+/** Returns how far the server's clock is ahead of the device's. */
+const useClockOffsetMs = () => useClockOffsetQuery().data ?? 0;
+
+/** True while a phone with no stored offset makes its first attempt to get one. */
+export const useIsClockLoading = () => {
+	const { isLoading, failureCount } = useClockOffsetQuery();
+	// Latched, since a later attempt must not replace the screen that the user is on.
+	const [isFirstAttempt, setIsFirstAttempt] = useState(true);
+	if (isFirstAttempt && (!isLoading || failureCount > 0))
+		setIsFirstAttempt(false);
+	return isFirstAttempt;
 };
 
 const subscribeToTicks = (onTick) => {

@@ -3,9 +3,10 @@ import { collection, doc, orderBy, query, where } from "firebase/firestore";
 import { queryClient } from "../config/queryClient";
 import { useUserId } from "../context/AccountContext";
 import { useServices } from "../context/ServicesContext";
-import { useLiveQuery, usePagedLiveQuery } from "./liveQuery";
+import { useLiveQuery, usePagedLiveQuery, waitForLiveData } from "./liveQuery";
 import { callFunction, useCallable, useIdempotentMutation } from "./writes";
 
+const DETAIL_KEY = ["reservations", "detail"];
 const ACTIVE_LIST_KEY = ["reservations", "active"];
 const PAST_LIST_KEY = ["reservations", "past"];
 
@@ -19,7 +20,7 @@ const findListedReservation = (reservationId) =>
 /** Starts from the cached lists, so a listed reservation opens at once and offline. */
 export const useReservation = (reservationId) =>
 	useLiveQuery({
-		queryKey: ["reservations", "detail", reservationId],
+		queryKey: [...DETAIL_KEY, reservationId],
 		getSource: (firestore) => doc(firestore, "reservations", reservationId),
 		initialData: () => findListedReservation(reservationId),
 		// An entry kept without its listener would be older than the lists.
@@ -68,6 +69,20 @@ export const useRequestReservation = (options) => {
 	);
 };
 
-export const useCancelReservation = () => useCallable("cancelReservation");
+/** Keeps an action busy until Reservation detail shows its `status`, since a second tap would be refused. */
+export const waitForReservationStatus = (reservationId, status) =>
+	waitForLiveData(
+		[...DETAIL_KEY, reservationId],
+		(reservation) => reservation.status === status,
+	);
 
-export const useRequestCancellation = () => useCallable("requestCancellation");
+const useStatusChange = (callableName) =>
+	useCallable(callableName, {
+		onSuccess: ({ status }, { reservationId }) =>
+			waitForReservationStatus(reservationId, status),
+	});
+
+export const useCancelReservation = () => useStatusChange("cancelReservation");
+
+export const useRequestCancellation = () =>
+	useStatusChange("requestCancellation");

@@ -2,7 +2,7 @@ import { floorToSlot } from "@hanjari/functions/domain/slots";
 import { keepPreviousData } from "@tanstack/react-query";
 import { orderBy, where } from "firebase/firestore";
 import { useNow } from "./clock";
-import { useLiveQuery } from "./liveQuery";
+import { useLiveQuery, waitForLiveData } from "./liveQuery";
 import { useUserQueryOptions } from "./userRecords";
 import { useCallable } from "./writes";
 
@@ -22,4 +22,10 @@ export const useSeatAlerts = () => {
 export const useCreateSeatAlert = (options) =>
 	useCallable("createSeatAlert", options);
 
-export const useDeleteSeatAlert = () => useCallable("deleteSeatAlert");
+export const useDeleteSeatAlert = () =>
+	useCallable("deleteSeatAlert", {
+		onSuccess: (_result, { seatAlertId }) =>
+			waitForLiveData(["seatAlerts"], (alerts) =>
+				alerts.every(({ id }) => id !== seatAlertId),
+			),
+	});

@@ -2,7 +2,6 @@ import { ServiceCallStatus } from "@hanjari/functions/domain/enums";
 import { useMutation } from "@tanstack/react-query";
 import { pick } from "es-toolkit";
 import { useServices } from "../context/ServicesContext";
-import { waitForLiveData } from "./liveQuery";
 import { useUserRecords } from "./userRecords";
 import { createDocumentOnce } from "./writes";
 
@@ -17,7 +16,11 @@ export const useServiceCall = ({ session, serviceCalls, kind }) => {
 	// A double tap, or a retry after a lost answer, derives the same id.
 	const nextCallId = `${session.id}_${kind}_${calls.length + 1}`;
 
-	const { mutate, isPending } = useMutation({
+	const {
+		mutate,
+		isError,
+		variables: sentCallId,
+	} = useMutation({
 		mutationFn: (callId) =>
 			createDocumentOnce(firestore, `serviceCalls/${callId}`, {
 				...pick(session, ["userId", "barId", "seatLabel"]),
@@ -25,16 +28,13 @@ export const useServiceCall = ({ session, serviceCalls, kind }) => {
 				kind,
 				status: ServiceCallStatus.OPEN,
 			}),
-		onSuccess: (_result, callId) =>
-			waitForLiveData(["serviceCalls", { sessionId: session.id }], (records) =>
-				records.some(({ id }) => id === callId),
-			),
 	});
 
 	return {
 		isOpen,
 		isResolved: calls.length > 0 && !isOpen,
-		isSending: isPending,
+		// nextCallId advances when the listener reports the call, before or after its answer.
+		isSending: sentCallId === nextCallId && !isError,
 		sendCall: () => mutate(nextCallId),
 	};
 };

@@ -61,8 +61,8 @@ const forbidConsoleWarnings = () => {
 	afterEach(() => expect(messages).toEqual([]));
 };
 
-const waitForQueries = (filters) =>
-	waitFor(() => expect(queryClient.isFetching(filters)).toBe(0));
+const waitForQueries = () =>
+	waitFor(() => expect(queryClient.isFetching()).toBe(0));
 
 /**
  * Drives the real app tree against the emulators. Each test gets an empty
@@ -90,7 +90,6 @@ export const setUpApp = () => {
 					"GuestTabs",
 				),
 			);
-			await waitForQueries({ queryKey: ["clockOffset"] });
 			if (routeName) app.navigateTo(routeName, params);
 		},
 		navigateTo: (routeName, params) =>

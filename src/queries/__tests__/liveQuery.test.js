@@ -5,7 +5,7 @@ import {
 	advanceTime,
 	renderQueryHook,
 	setUpMockListeners,
-} from "../../../test/support/mockListeners";
+} from "../../../test/support/queryHooks";
 import { queryClient, restoreOfflineCache } from "../../config/queryClient";
 import { useLiveQuery, usePagedLiveQuery } from "../liveQuery";
 

@@ -4,16 +4,17 @@ import {
 	advanceTime,
 	renderQueryHook,
 	setUpMockListeners,
-} from "../../../test/support/mockListeners";
+} from "../../../test/support/queryHooks";
 import { useMenuItems } from "../bars";
 import { useMenuItemAvailabilityToggle } from "../barSettings";
+import { useCancelReservation, useReservation } from "../reservations";
 import { useServiceCall, useSessionServiceCalls } from "../serviceCalls";
 import { useWishlistToggle } from "../wishlist";
 
 // Every write commits at once, before its listener reports it.
 jest.mock("firebase/firestore", () => ({
 	collection: jest.fn(),
-	doc: jest.fn(),
+	doc: () => ({ type: "document" }),
 	onSnapshot: jest.fn(),
 	orderBy: jest.fn(),
 	query: () => ({ type: "query" }),
@@ -21,11 +22,11 @@ jest.mock("firebase/firestore", () => ({
 	where: jest.fn(),
 }));
 jest.mock("firebase/functions", () => ({
-	httpsCallable: () => async () => ({ data: null }),
+	httpsCallable: () => async () => ({ data: { status: "cancelled" } }),
 }));
 jest.mock("../../context/AccountContext", () => ({ useUserId: () => "guest" }));
 
-const { emitSnapshot } = setUpMockListeners();
+const { emitSnapshot, emitDocument } = setUpMockListeners();
 
 beforeEach(() => runTransaction.mockClear());
 
@@ -151,5 +152,29 @@ describe("a menu item's switch", () => {
 		await emitMenuItem(false);
 
 		expect(result.current).toMatchObject({ value: false, isSaving: false });
+	});
+});
+
+describe("a cancellation", () => {
+	const renderSentCancellation = async () => {
+		renderQueryHook(() => useReservation("visit"));
+		await emitDocument({ status: "confirmed" });
+		const { result } = renderQueryHook(useCancelReservation);
+		await commitWrite(() => result.current.mutate({ reservationId: "visit" }));
+		return result;
+	};
+
+	test("is pending until the listener reports it", async () => {
+		const result = await renderSentCancellation();
+
+		expect(result.current.isPending).toBe(true);
+	});
+
+	test("succeeds once the listener reports it", async () => {
+		const result = await renderSentCancellation();
+
+		await emitDocument({ status: "cancelled" });
+
+		expect(result.current.isSuccess).toBe(true);
 	});
 });

@@ -16,12 +16,24 @@ export const renderQueryHook = (useHook, initialProps) =>
 export const advanceTime = (durationMs) =>
 	act(() => jest.advanceTimersByTimeAsync(durationMs));
 
+/** Gives each test fake timers and an empty query cache. */
+export const setUpQueryHooks = () => {
+	beforeEach(() => {
+		jest.useFakeTimers();
+	});
+	afterEach(async () => {
+		await cleanupAsync();
+		queryClient.clear();
+		jest.useRealTimers();
+	});
+};
+
 /** Lets a test decide when the newest listener fires. The test file must mock `onSnapshot`. */
 export const setUpMockListeners = () => {
 	const listeners = [];
 
+	setUpQueryHooks();
 	beforeEach(() => {
-		jest.useFakeTimers();
 		listeners.length = 0;
 		onSnapshot.mockImplementation((source, _options, onNext, onError) => {
 			const listener = { source, onNext, onError, isOpen: true };
@@ -32,12 +44,6 @@ export const setUpMockListeners = () => {
 		});
 	});
 
-	afterEach(async () => {
-		await cleanupAsync();
-		queryClient.clear();
-		jest.useRealTimers();
-	});
-
 	return {
 		listeners,
 		emitSnapshot: (ids, { fields, fromCache = false } = {}) => {
@@ -45,6 +51,10 @@ export const setUpMockListeners = () => {
 				metadata: { fromCache },
 				docs: ids.map((id) => ({ id, data: () => ({ ...fields }) })),
 			});
+			return advanceTime(1);
+		},
+		emitDocument: (fields) => {
+			listeners.at(-1).onNext({ metadata: {}, data: () => fields });
 			return advanceTime(1);
 		},
 		emitError: (code) => {
