@@ -3,8 +3,8 @@ import { Provider } from "@hanjari/functions/domain/enums";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, Image, StyleSheet } from "react-native";
 import { PROVIDER_COLORS } from "../../utils/styles/colors";
-import { RADIUS, SPACING } from "../../utils/styles/theme";
 import AppText from "../common/AppText";
+import { BUTTON_SHAPE } from "../common/Button";
 import Touchable from "../common/Touchable";
 
 const MARK_SIZE = 18;
@@ -56,15 +56,7 @@ const ProviderButton = ({ provider, isLoading, disabled, onPress }) => {
 };
 
 const styles = StyleSheet.create({
-	button: {
-		minHeight: 52,
-		flexDirection: "row",
-		alignItems: "center",
-		justifyContent: "center",
-		gap: SPACING.sm,
-		borderWidth: 1,
-		borderRadius: RADIUS.md,
-	},
+	button: { ...BUTTON_SHAPE, borderWidth: 1 },
 	mark: { width: MARK_SIZE, height: MARK_SIZE },
 });
 

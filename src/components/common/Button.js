@@ -9,6 +9,17 @@ import AppText from "./AppText";
 import Icon from "./Icon";
 import Touchable from "./Touchable";
 
+export const BUTTON_SHAPE = {
+	minHeight: 52,
+	flexDirection: "row",
+	alignItems: "center",
+	justifyContent: "center",
+	gap: SPACING.sm,
+	paddingHorizontal: SPACING.lg,
+	paddingVertical: SPACING.sm,
+	borderRadius: RADIUS.md,
+};
+
 const VARIANTS = {
 	primary: { foreground: "onPrimary", background: "primary" },
 	secondary: { foreground: "primary", background: "primaryContainer" },
@@ -63,16 +74,7 @@ const Button = ({
 };
 
 const styles = StyleSheet.create({
-	button: {
-		minHeight: 52,
-		flexDirection: "row",
-		alignItems: "center",
-		justifyContent: "center",
-		gap: SPACING.sm,
-		paddingHorizontal: SPACING.lg,
-		paddingVertical: SPACING.sm,
-		borderRadius: RADIUS.md,
-	},
+	button: BUTTON_SHAPE,
 	compact: { minHeight: MIN_TARGET_SIZE },
 	label: { flexShrink: 1 },
 });
