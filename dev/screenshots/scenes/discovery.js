@@ -74,6 +74,32 @@ export const captureHome = async (phone) => {
 	await phone.captureOffline("discovery/home-offline");
 };
 
+// A toast and an option sheet keep the language in which they opened.
+export const captureHomeOverlays = async (phone) => {
+	await openHome(phone);
+	await phone.callApp("setOnline", false);
+	await phone.captureScreen("discovery/home-error-toast", {
+		restoreState: () =>
+			phone.page
+				.getByLabel(/Save to wishlist|찜하기/)
+				.first()
+				.click(),
+	});
+	await phone.callApp("hideToast");
+	await phone.callApp("setOnline", true);
+
+	const openSortSheet = () => phone.pressButton(/Sort by|정렬/);
+	const closeSortSheet = async () => {
+		await phone.pressButton(/^(Close|닫기)$/);
+		await phone.waitUntilStable();
+	};
+	await openSortSheet();
+	await phone.captureScreen("discovery/home-sort-sheet", {
+		restoreState: () => closeSortSheet().then(openSortSheet),
+	});
+	await closeSortSheet();
+};
+
 export const captureHomeWithoutBars = async (phone) => {
 	await phone.signInAs(await phone.seedGuest());
 	await phone.pressButton("Japanese");
