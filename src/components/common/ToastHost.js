@@ -44,7 +44,8 @@ const ToastHost = () => {
 const createStyles = (colors) =>
 	StyleSheet.create({
 		toast: {
-			maxWidth: "90%",
+			alignSelf: "stretch",
+			marginHorizontal: SPACING.gutter,
 			paddingHorizontal: SPACING.lg,
 			paddingVertical: SPACING.md,
 			borderRadius: RADIUS.md,
