@@ -1,5 +1,5 @@
-import Icon from "./Icon";
 import ListRow from "./ListRow";
+import RadioIcon from "./RadioIcon";
 import Stack from "./Stack";
 
 /** `options` is an array of `{ value, label }`. */
@@ -12,13 +12,7 @@ const RadioList = ({ options, value, onChange }) => {
 				role="radio"
 				aria-checked={isSelected}
 				title={option.label}
-				trailing={
-					<Icon
-						name={isSelected ? "radio-button-on" : "radio-button-off"}
-						size={24}
-						color={isSelected ? "primary" : "outline"}
-					/>
-				}
+				trailing={<RadioIcon isSelected={isSelected} />}
 				onPress={() => onChange(option.value)}
 			/>
 		);

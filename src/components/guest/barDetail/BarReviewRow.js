@@ -23,10 +23,9 @@ const BarReviewRow = ({ review }) => {
 	const showReasonOptions = () =>
 		showOptions({
 			title: t("reviewReport.title"),
-			options: Object.values(ReviewReportReason).map((reason) => ({
-				label: t(`reviewReport.reasons.${reason}`),
-				onSelect: () => sendReport(reason),
-			})),
+			values: Object.values(ReviewReportReason),
+			formatValue: (reason) => t(`reviewReport.reasons.${reason}`),
+			onSelect: sendReport,
 		});
 
 	const reportButton = (

@@ -10,15 +10,16 @@ import BarListHeading from "./BarListHeading";
 const HomeListHeader = ({ barCount, sort, onChangeSort }) => {
 	const { t } = useTranslation();
 	const showOptions = useOptionSheet();
-	const sortName = t(`home.sorts.${sort}`);
+	const formatSort = (value) => t(`home.sorts.${value}`);
+	const sortName = formatSort(sort);
 
 	const showSortOptions = () =>
 		showOptions({
 			title: t("home.sortTitle"),
-			options: Object.values(BarSort).map((option) => ({
-				label: t(`home.sorts.${option}`),
-				onSelect: () => onChangeSort(option),
-			})),
+			values: Object.values(BarSort),
+			selectedValue: sort,
+			formatValue: formatSort,
+			onSelect: onChangeSort,
 		});
 
 	return (

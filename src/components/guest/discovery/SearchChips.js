@@ -36,10 +36,10 @@ const OptionChip = ({ title, value, options, formatValue, onChange }) => {
 		Keyboard.dismiss();
 		showOptions({
 			title,
-			options: [null, ...options].map((option) => ({
-				label: formatValue(option),
-				onSelect: () => onChange(option),
-			})),
+			values: [null, ...options],
+			selectedValue: value,
+			formatValue,
+			onSelect: onChange,
 		});
 	};
 	return (

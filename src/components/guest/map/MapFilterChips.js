@@ -39,10 +39,10 @@ const MapFilterChips = () => {
 	const chooseRadius = () =>
 		showOptions({
 			title: t("home.radius"),
-			options: RADIUS_OPTIONS_METERS.map((meters) => ({
-				label: formatRadius(meters),
-				onSelect: () => setRadiusMeters(meters),
-			})),
+			values: RADIUS_OPTIONS_METERS,
+			selectedValue: radiusMeters,
+			formatValue: formatRadius,
+			onSelect: setRadiusMeters,
 		});
 
 	return (
