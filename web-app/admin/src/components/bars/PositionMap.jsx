@@ -40,7 +40,7 @@ const PositionMap = ({ position, onChange }) => {
 	useEffect(() => map?.showPosition(position), [map, position]);
 	useEffect(() => map?.subscribeToPosition(onChange), [map, onChange]);
 
-	return <div ref={containerRef} className="map" />;
+	return <div ref={containerRef} className="map" aria-busy />;
 };
 
 export default PositionMap;
