@@ -161,6 +161,21 @@ describe("details", () => {
 		expect((await getBar(bar)).name).toBe(bar.name);
 	});
 
+	test("saves a return to the old value after a failed refetch", async () => {
+		const bar = await openBar();
+		await office.fillFields({ Name: "별빛한잔" });
+		await office.page.route(/Firestore\/Listen/, (route) => route.abort());
+		await office.saveForm();
+		await office.fillFields({ Name: bar.name });
+
+		await Promise.all([
+			office.page.waitForResponse(/saveBar$/),
+			office.pressButton("Save"),
+		]);
+
+		expect((await getBar(bar)).name).toBe(bar.name);
+	});
+
 	test("lists a reservation that new hours no longer cover", async () => {
 		const bar = await office.seedBar();
 		await office.seedReservation(await office.seedGuest(), bar, {

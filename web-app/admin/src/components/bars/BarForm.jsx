@@ -1,6 +1,6 @@
 import { BAR_DEFAULTS, barSchema } from "@hanjari/functions/domain/bars";
 import { difference, isEqual, range } from "es-toolkit";
-import { useEffect } from "react";
+import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { useShowToast } from "../../context/ToastContext.jsx";
 import { useSaveBar } from "../../queries/bars.js";
@@ -59,17 +59,23 @@ const BarForm = ({ bar, onSaved }) => {
 				removedClosedDates: difference(initialValues.closedDates, closedDates),
 			}),
 		onSaved: () => {
-			form.resetForm({ values: form.values });
+			restartEdit(form.values);
 			showToast(t("common.saved"));
 			onSaved?.(barId);
 		},
 	});
 
-	// A form without edits follows the stored bar, with others' changes in it.
+	const restartEdit = (values) => {
+		setInitialValues(values);
+		form.resetForm({ values });
+	};
+
+	// A form without edits follows each new version of the bar, with others' changes in it.
+	const lastLoadedValues = useRef(storedValues);
 	useEffect(() => {
-		if (form.dirty || isEqual(storedValues, initialValues)) return;
-		setInitialValues(storedValues);
-		form.resetForm({ values: storedValues });
+		if (form.dirty || isEqual(storedValues, lastLoadedValues.current)) return;
+		lastLoadedValues.current = storedValues;
+		restartEdit(storedValues);
 	});
 
 	return (

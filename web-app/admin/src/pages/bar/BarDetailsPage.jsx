@@ -3,7 +3,7 @@ import BarForm from "../../components/bars/BarForm.jsx";
 
 const BarDetailsPage = () => {
 	const bar = useOutletContext();
-	return <BarForm key={bar.id} bar={bar} />;
+	return <BarForm bar={bar} />;
 };
 
 export default BarDetailsPage;
